@@ -1,0 +1,3 @@
+export interface SubscriptionService {
+  getStatus: () => Promise<{ active: boolean; checkedAt: string }>;
+}
