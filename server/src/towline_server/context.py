@@ -1,0 +1,30 @@
+"""The resources that one worker process shares between its requests."""
+
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from pydantic import SecretStr
+
+from towline_server.database import SessionFactory
+from towline_server.mail import Mailer
+from towline_server.sync.notifications import ChangeListener
+
+
+@dataclass(frozen=True)
+class AppContext:
+    jwt_secret: SecretStr
+    session_factory: SessionFactory
+    mailer: Mailer
+    change_listener: ChangeListener
+
+
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.state.context
+    return context
+
+
+# Routes open their own transaction. A dependency that yields a session would commit after the
+# response has been sent, so a failed commit would still answer 200.
+Context = Annotated[AppContext, Depends(get_context)]

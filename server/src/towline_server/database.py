@@ -1,0 +1,82 @@
+"""PostgreSQL connections and schema migration."""
+
+import zlib
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from alembic import command
+from alembic.config import Config
+from pydantic_core import to_json
+from sqlalchemy import URL, Connection, Engine, create_engine, exc, func, make_url, select
+from sqlalchemy.orm import Session, sessionmaker
+
+POOL_SIZE = 10
+
+# Without these, a host that drops packets blocks a connection attempt or a LISTEN for hours.
+CONNECTION_DEFAULTS = {"connect_timeout": "5", "keepalives_idle": "30", "keepalives_interval": "5"}
+
+DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
+
+SessionFactory = sessionmaker[Session]
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Return `database_url` with the psycopg driver and the connection defaults."""
+    message = "expected postgresql://user:password@host:port/database"
+    try:
+        url = make_url(database_url.strip())
+    except (exc.ArgumentError, ValueError):
+        raise ValueError(message) from None
+    if url.get_backend_name() not in {"postgres", "postgresql"}:
+        raise ValueError(message)
+    return url.set(drivername="postgresql+psycopg", query={**CONNECTION_DEFAULTS, **url.query})
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        parse_database_url(database_url),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        # Replaces the connections that a PostgreSQL restart closed.
+        pool_pre_ping=True,
+        # Keeps athlete names and password hashes out of logged exceptions.
+        hide_parameters=True,
+        json_serializer=to_json,
+    )
+
+
+def create_session_factory(engine: Engine) -> SessionFactory:
+    return sessionmaker(engine, expire_on_commit=False)
+
+
+@contextmanager
+def open_transaction(database_url: str) -> Iterator[Session]:
+    """Yield a session for a command that runs one transaction and needs no connection pool."""
+    engine = create_database_engine(database_url)
+    try:
+        with create_session_factory(engine).begin() as session:
+            yield session
+    finally:
+        engine.dispose()
+
+
+def create_alembic_config(connection: Connection) -> Config:
+    config = Config(attributes={"connection": connection})
+    config.set_main_option("script_location", "towline_server:migrations")
+    return config
+
+
+def migrate_database(session: Session) -> None:
+    # Several instances may migrate at once during a deployment.
+    acquire_advisory_lock(session, "migration")
+    command.upgrade(create_alembic_config(session.connection()), "head")
+
+
+def acquire_advisory_lock(session: Session, name: str) -> None:
+    """Wait for the lock `name`, and hold it until the transaction ends."""
+    session.execute(select(func.pg_advisory_xact_lock(zlib.crc32(name.encode()))))
+
+
+def try_advisory_lock(session: Session, name: str) -> bool:
+    """Like `acquire_advisory_lock`, but return False instead of waiting."""
+    return bool(session.scalar(select(func.pg_try_advisory_xact_lock(zlib.crc32(name.encode())))))

@@ -1,0 +1,46 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect
+
+from towline_server.auth.dependencies import Claims
+from towline_server.context import Context
+from towline_server.errors import ErrorCode, document_errors
+from towline_server.sync.events import serve_events
+from towline_server.sync.schemas import PullResponse, PushRequest, PushResponse
+from towline_server.sync.service import pull_page, push_items
+
+router = APIRouter(prefix="/sync", tags=["sync"])
+
+SYNC_ERRORS = (ErrorCode.INVALID_TOKEN, ErrorCode.INVALID_REQUEST, ErrorCode.PURGE_PENDING)
+MAX_CURSOR = 2**53 - 1  # JavaScript's largest exact integer
+
+Cursor = Annotated[int, Query(ge=0, le=MAX_CURSOR, description="`cursor` of the previous page.")]
+
+
+@router.post(
+    "/push",
+    operation_id="pushChanges",
+    responses=document_errors(
+        ErrorCode.STALE_DATA_EPOCH, ErrorCode.REQUEST_TOO_LARGE, *SYNC_ERRORS
+    ),
+)
+def push_changes(body: PushRequest, claims: Claims, context: Context) -> PushResponse:
+    """Store a batch of changes. Each item is validated separately and has one result, in order."""
+    with context.session_factory.begin() as session:
+        return push_items(session, claims, body)
+
+
+@router.get("/pull", operation_id="pullChanges", responses=document_errors(*SYNC_ERRORS))
+def pull_changes(claims: Claims, context: Context, since: Cursor = 0) -> PullResponse:
+    """Return about 512 KB of the changes after `since`, oldest first."""
+    with context.session_factory.begin() as session:
+        return pull_page(session, claims, since)
+
+
+@router.websocket("/events")
+async def stream_events(websocket: WebSocket, context: Context) -> None:
+    await websocket.accept()
+    try:
+        await serve_events(websocket, context)
+    except* WebSocketDisconnect:
+        pass  # A disconnect is the normal end of the stream.

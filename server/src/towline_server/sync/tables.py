@@ -1,0 +1,21 @@
+"""The table of each entity. Sync uses SQLAlchemy Core, because it handles rows in bulk."""
+
+from sqlalchemy import Table
+
+from towline_server.models import Base
+from towline_server.sync.changes import Entity
+
+RECORD_TABLES: dict[Entity, Table] = {
+    "athlete": Base.metadata.tables["athletes"],
+    "group": Base.metadata.tables["groups"],
+    "tag": Base.metadata.tables["tags"],
+    "exercise": Base.metadata.tables["exercises"],
+    "target": Base.metadata.tables["targets"],
+    "session": Base.metadata.tables["sessions"],
+    "rep": Base.metadata.tables["reps"],
+    "profile": Base.metadata.tables["profiles"],
+}
+
+TOMBSTONES = Base.metadata.tables["tombstones"]
+
+ATHLETE_CHILD_ENTITIES: tuple[Entity, ...] = ("target", "rep", "profile")
