@@ -23,13 +23,16 @@ function createSpeedFunction(parameters: number[]): (timeS: number) => number {
 /** Fits at least three evenly spaced `speeds` that begin at onset. */
 export function fitSprintModel(speeds: readonly number[], intervalS: number): SprintModel {
   const binSize = Math.ceil(speeds.length / MAX_BIN_COUNT);
-  const binTimes = chunk(range(speeds.length), binSize).map((bin) => mean(bin) * intervalS);
+  const indexBins = chunk(range(speeds.length), binSize);
+  const binTimes = indexBins.map((bin) => mean(bin) * intervalS);
   const binSpeeds = chunk(speeds, binSize).map(mean);
   const { parameterValues, parameterError } = levenbergMarquardt(
     { x: binTimes, y: binSpeeds },
     createSpeedFunction,
     {
       initialValues: [findPeak(binSpeeds), TYPICAL_TIME_CONSTANT_S, 0],
+      // The library takes standard errors here. The last bin may hold fewer samples.
+      weights: indexBins.map((bin) => 1 / Math.sqrt(bin.length)),
       // The bounds keep the exponential finite on a trace that is not a sprint.
       minValues: [0, 0.1, -1],
       maxValues: [30, 10, 1],
@@ -38,6 +41,6 @@ export function fitSprintModel(speeds: readonly number[], intervalS: number): Sp
     },
   );
   const [maxSpeedMs = NaN, timeConstantS = NaN] = parameterValues;
-  const residualSpeedMs = Math.sqrt(parameterError / binSpeeds.length);
+  const residualSpeedMs = Math.sqrt(parameterError / speeds.length);
   return { maxSpeedMs, timeConstantS, residualSpeedMs };
 }
