@@ -54,9 +54,10 @@ it.each([0, 2.5])('fails for a sprint that is still accelerating after %d s', (d
 });
 
 it('fails for a sprint that slows to a jog halfway', () => {
-  const interruptedSamples = samples.map((sample) =>
-    sample.timeS > 3 && sample.timeS < 4.5 ? { ...sample, speedMs: 2 } : sample,
-  );
+  const interruptedSamples = samples.map((sample) => ({
+    ...sample,
+    speedMs: sample.speedMs - 6 * Math.exp(-((sample.timeS - 4) ** 2)),
+  }));
   expect(calculateForceVelocity(interruptedSamples, rep, 177)).toEqual({
     profile: null,
     failure: 'poorFit',

@@ -1,4 +1,4 @@
-import { chunk, mean, range } from 'es-toolkit';
+import { chunk, mean } from 'es-toolkit';
 import { levenbergMarquardt } from 'ml-levenberg-marquardt';
 import { findPeak } from './series';
 
@@ -20,19 +20,23 @@ function createSpeedFunction(parameters: number[]): (timeS: number) => number {
   return (timeS) => maxSpeedMs * (1 - Math.exp(-(timeS - startTimeS) / timeConstantS));
 }
 
+/** Drops a partial last bin, which would weigh as much in the fit as a full one. */
+function calculateBinMeans(values: readonly number[]): number[] {
+  const binSize = Math.ceil(values.length / MAX_BIN_COUNT);
+  return chunk(values, binSize)
+    .filter((bin) => bin.length === binSize)
+    .map(mean);
+}
+
 /** Fits at least three evenly spaced `speeds` that begin at onset. */
 export function fitSprintModel(speeds: readonly number[], intervalS: number): SprintModel {
-  const binSize = Math.ceil(speeds.length / MAX_BIN_COUNT);
-  const indexBins = chunk(range(speeds.length), binSize);
-  const binTimes = indexBins.map((bin) => mean(bin) * intervalS);
-  const binSpeeds = chunk(speeds, binSize).map(mean);
+  const binTimes = calculateBinMeans(speeds.map((_, index) => index * intervalS));
+  const binSpeeds = calculateBinMeans(speeds);
   const { parameterValues, parameterError } = levenbergMarquardt(
     { x: binTimes, y: binSpeeds },
     createSpeedFunction,
     {
       initialValues: [findPeak(binSpeeds), TYPICAL_TIME_CONSTANT_S, 0],
-      // The library takes standard errors here. The last bin may hold fewer samples.
-      weights: indexBins.map((bin) => 1 / Math.sqrt(bin.length)),
       // The bounds keep the exponential finite on a trace that is not a sprint.
       minValues: [0, 0.1, -1],
       maxValues: [30, 10, 1],
@@ -41,6 +45,6 @@ export function fitSprintModel(speeds: readonly number[], intervalS: number): Sp
     },
   );
   const [maxSpeedMs = NaN, timeConstantS = NaN] = parameterValues;
-  const residualSpeedMs = Math.sqrt(parameterError / speeds.length);
+  const residualSpeedMs = Math.sqrt(parameterError / binSpeeds.length);
   return { maxSpeedMs, timeConstantS, residualSpeedMs };
 }
