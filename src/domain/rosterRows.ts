@@ -1,0 +1,120 @@
+import { uniqBy } from 'es-toolkit';
+import type { z } from 'zod';
+import type { Athlete } from './entities';
+import { nameSchema } from './fieldSchemas';
+import {
+  hasMassUnit,
+  isMissingValue,
+  parseBirthYear,
+  parseBodyMass,
+  parseHeight,
+} from './rosterCells';
+import { isNameColumn, matchColumns, type RosterColumn, type RosterField } from './rosterColumns';
+import type { RosterRow, RosterTable } from './rosterTable';
+import { createSearchKey, normalizeName } from './text';
+import type { UnitPreferences } from './units';
+
+const SUMMARY_NAME_PATTERN = /^(?:(?:grand |sub)?totals?|sum|average|avg|mean):?$/i;
+const MAX_QUOTED_LENGTH = 30;
+
+export interface RosterAthlete extends Pick<
+  Athlete,
+  'name' | 'bodyMassKg' | 'heightCm' | 'birthYear'
+> {
+  rowNumber: number;
+  groupNames: string[];
+  tagLabels: string[];
+  /** Whether neither the heading nor the cell names the unit of the body mass. */
+  isMassUnitAssumed: boolean;
+}
+
+interface Cell {
+  column: RosterColumn;
+  text: string;
+}
+
+function listFilledCells(row: RosterRow, columns: RosterColumn[]): Cell[] {
+  return columns.flatMap((column) => {
+    // The CSV parser keeps the quotes of a cell that has a space before them.
+    const text = normalizeName(row.cells[column.index] ?? '').replace(/^"([^"]*)"$/, '$1');
+    // "Na" and "Nan" are names as well as markers for a missing value.
+    const isFilled = isNameColumn(column) ? text !== '' : !isMissingValue(text);
+    return isFilled ? [{ column, text }] : [];
+  });
+}
+
+/** Whether `row` is a totals row or a repeated header. */
+export function isLayoutRow(row: RosterRow, columns: RosterColumn[]): boolean {
+  const texts = listFilledCells(row, columns.filter(isNameColumn)).map(({ text }) => text);
+  if (texts.length === 0) return row.cells.some((cell) => SUMMARY_NAME_PATTERN.test(cell.trim()));
+  return (
+    SUMMARY_NAME_PATTERN.test(texts.join(' ')) ||
+    matchColumns(texts).filter(isNameColumn).length === texts.length
+  );
+}
+
+/** Returns the athlete in `row`, or a message that names each unreadable cell. */
+export function parseRosterRow(
+  row: RosterRow,
+  table: RosterTable,
+  defaultMassUnit: UnitPreferences['massUnit'],
+): RosterAthlete | string {
+  if (row.cells.slice(table.headings.length).join('').trim() !== '') {
+    return 'There are more cells than headings. Put quotation marks around a value that contains a comma, such as "65,5".';
+  }
+  const cells = listFilledCells(row, table.columns);
+  const messages: string[] = [];
+  const findCell = (field: RosterField): Cell | undefined =>
+    cells.find(({ column }) => column.field === field);
+
+  function unwrapResult<T>(result: z.ZodSafeParseResult<T>, { column, text }: Cell): T | null {
+    if (result.success) return result.data;
+    const excerpt = text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
+    const advice = result.error.issues.map(({ message }) => message);
+    messages.push(`${column.heading} is “${excerpt}”.`, ...advice);
+    return null;
+  }
+
+  function readNumber(field: RosterField, parseCell: typeof parseHeight): number | null {
+    const cell = findCell(field);
+    if (!cell) return null;
+    return unwrapResult(parseCell(cell.text.normalize('NFKC'), cell.column.unitName), cell);
+  }
+
+  function readList(field: RosterField): string[] {
+    const items = cells
+      .filter(({ column }) => column.field === field)
+      .flatMap((cell) =>
+        cell.text
+          .split(/[,;|]/)
+          .filter((item) => item.trim() !== '')
+          .flatMap((item) => unwrapResult(nameSchema.safeParse(item), cell) ?? []),
+      );
+    return uniqBy(items, createSearchKey);
+  }
+
+  const firstName = findCell('firstName');
+  const lastName = findCell('lastName');
+  // Beside "First name" or "Surname" alone, "Name" holds the other part of the name.
+  const nameCells = [
+    firstName,
+    firstName && lastName ? undefined : findCell('name'),
+    lastName,
+  ].filter((cell) => cell !== undefined);
+  if (!nameCells[0]) return 'The name is missing.';
+  const name = nameCells.map(({ text }) => text).join(' ');
+  const massCell = findCell('bodyMass');
+  const athlete = {
+    rowNumber: row.rowNumber,
+    name: unwrapResult(nameSchema.safeParse(name), nameCells[0]) ?? name,
+    bodyMassKg: readNumber('bodyMass', (text, unit) =>
+      parseBodyMass(text, unit ?? defaultMassUnit),
+    ),
+    heightCm: readNumber('height', parseHeight),
+    birthYear: readNumber('birthYear', parseBirthYear),
+    groupNames: readList('groups'),
+    tagLabels: readList('tags'),
+    isMassUnitAssumed: massCell ? !massCell.column.unitName && !hasMassUnit(massCell.text) : false,
+  };
+  return messages.length > 0 ? messages.join(' ') : athlete;
+}
