@@ -1,0 +1,34 @@
+import { eq } from 'drizzle-orm';
+import type { Database } from '@/database/Database';
+import { machines } from '@/database/schema';
+import type { RememberedMachine } from '@/domain/machine';
+
+export class MachineRepository {
+  constructor(private readonly dependencies: { database: Database }) {}
+
+  async listMachines(): Promise<RememberedMachine[]> {
+    return this.dependencies.database.query.select().from(machines).orderBy(machines.name);
+  }
+
+  /** Creates or replaces `machine`. Another machine that has its label loses that label. */
+  saveMachine(machine: RememberedMachine): Promise<void> {
+    return this.dependencies.database.runTransaction(async (transaction) => {
+      if (machine.label) {
+        await transaction
+          .update(machines)
+          .set({ label: null })
+          .where(eq(machines.label, machine.label));
+      }
+      await transaction
+        .insert(machines)
+        .values(machine)
+        .onConflictDoUpdate({ target: machines.id, set: machine });
+    });
+  }
+
+  deleteMachine(id: string): Promise<void> {
+    return this.dependencies.database.runTransaction(async (transaction) => {
+      await transaction.delete(machines).where(eq(machines.id, id));
+    });
+  }
+}
