@@ -1,3 +1,4 @@
+import { chunk, mean } from 'es-toolkit';
 import type { Sample } from './entities';
 
 /** Returns the largest of `values` and 0. `Math.max(...values)` overflows the stack on a long rep. */
@@ -41,4 +42,12 @@ export function integrateSeries(values: readonly number[], intervalS: number): n
     if (index > 0) integral += (((values[index - 1] ?? 0) + value) / 2) * intervalS;
     return integral;
   });
+}
+
+/** Reduces `values` to at most `maxBinCount` means of equal bins; a partial last bin is dropped. */
+export function calculateBinMeans(values: readonly number[], maxBinCount: number): number[] {
+  const binSize = Math.max(Math.ceil(values.length / maxBinCount), 1);
+  return chunk(values, binSize)
+    .filter((bin) => bin.length === binSize)
+    .map(mean);
 }

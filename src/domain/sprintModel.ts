@@ -1,6 +1,5 @@
-import { chunk, mean } from 'es-toolkit';
 import { levenbergMarquardt } from 'ml-levenberg-marquardt';
-import { findPeak } from './series';
+import { calculateBinMeans, findPeak } from './series';
 
 /** The fit of `v = vmax × (1 − e^(−(t − t0) / τ))` to the acceleration phase of a sprint. */
 export interface SprintModel {
@@ -20,18 +19,11 @@ function createSpeedFunction(parameters: number[]): (timeS: number) => number {
   return (timeS) => maxSpeedMs * (1 - Math.exp(-(timeS - startTimeS) / timeConstantS));
 }
 
-/** Drops a partial last bin, which would weigh as much in the fit as a full one. */
-function calculateBinMeans(values: readonly number[]): number[] {
-  const binSize = Math.ceil(values.length / MAX_BIN_COUNT);
-  return chunk(values, binSize)
-    .filter((bin) => bin.length === binSize)
-    .map(mean);
-}
-
 /** Fits at least three evenly spaced `speeds` that begin at onset. */
 export function fitSprintModel(speeds: readonly number[], intervalS: number): SprintModel {
-  const binTimes = calculateBinMeans(speeds.map((_, index) => index * intervalS));
-  const binSpeeds = calculateBinMeans(speeds);
+  const times = speeds.map((_, index) => index * intervalS);
+  const binTimes = calculateBinMeans(times, MAX_BIN_COUNT);
+  const binSpeeds = calculateBinMeans(speeds, MAX_BIN_COUNT);
   const { parameterValues, parameterError } = levenbergMarquardt(
     { x: binTimes, y: binSpeeds },
     createSpeedFunction,

@@ -1,0 +1,141 @@
+import type { ReactNode } from 'react';
+import type { ProfileFit } from '@/domain/entities';
+import { type LoadSpeedPoint, predictSpeed } from '@/domain/profile';
+import { findPeak } from '@/domain/series';
+import { formatCount, joinDetails } from '@/domain/text';
+import type { Units } from '@/domain/units';
+import { createLinearAxis } from './axes';
+import { Chart } from './Chart';
+import { estimateTextWidth, type Plot, type Point } from './chartLayout';
+import { ChartText, useChartFontSize } from './ChartText';
+import { ChartArea, ChartLine, ChartPoints } from './marks';
+
+interface ProfileChartProps {
+  points: readonly LoadSpeedPoint[];
+  /** Null draws the points alone. */
+  fit: ProfileFit | null;
+  prescription?: { decrementPct: number; loadKg: number } | null;
+  /** Drawn in grey behind the profile. */
+  earlierProfiles?: readonly (ProfileFit & { points: readonly LoadSpeedPoint[] })[];
+  units: Units;
+}
+
+interface ProfileMarksProps extends Pick<ProfileChartProps, 'points' | 'fit'> {
+  plot: Plot;
+  isEarlier?: boolean;
+}
+
+/** The axis ends at this multiple of the heaviest load, or a flat line would hide the runs. */
+const MAX_EXTRAPOLATION_FACTOR = 6;
+const EMPTY_CHART_LIMITS: LoadSpeedPoint = { loadKg: 30, peakSpeedMs: 10 };
+const MARKER_LABEL_OFFSET = 14;
+
+function getLinePoint(fit: ProfileFit, loadKg: number): Point {
+  return { x: loadKg, y: predictSpeed(fit, loadKg) };
+}
+
+function ProfileMarks({ plot, points, fit, isEarlier = false }: ProfileMarksProps): ReactNode {
+  const markProps = { plot, color: isEarlier ? 'controlBorder' : 'speed' } as const;
+  const runs = points.map((point) => ({ x: point.loadKg, y: point.peakSpeedMs }));
+  const runMarks = <ChartPoints {...markProps} points={runs} radius={isEarlier ? 3.5 : 6} />;
+  if (!fit) return runMarks;
+
+  const heaviestKg = findPeak(runs.map((run) => run.x));
+  const endKg = Math.min(fit.l0 ?? heaviestKg, plot.xScale.invert(plot.right));
+  const start = getLinePoint(fit, 0);
+  const measuredEnd = getLinePoint(fit, Math.min(heaviestKg, endKg));
+  const end = getLinePoint(fit, endKg);
+  return (
+    <>
+      {!isEarlier && <ChartArea {...markProps} points={[start, end]} />}
+      <ChartLine {...markProps} points={[start, measuredEnd]} width={isEarlier ? 1.5 : 3} />
+      <ChartLine
+        {...markProps}
+        points={[measuredEnd, end]}
+        width={isEarlier ? 1.5 : 2}
+        pattern="dashed"
+      />
+      {runMarks}
+    </>
+  );
+}
+
+function PrescriptionMarker({
+  plot,
+  point,
+  label,
+}: {
+  plot: Plot;
+  point: Point;
+  label: string;
+}): ReactNode {
+  const labelWidth = estimateTextWidth(label, useChartFontSize());
+  const guide = [{ x: 0, y: point.y }, point, { x: point.x, y: 0 }];
+  return (
+    <>
+      <ChartLine plot={plot} points={guide} color="force" width={2} pattern="dotted" />
+      <ChartPoints isFilled plot={plot} points={[point]} color="force" radius={8} />
+      <ChartText
+        isBold
+        x={Math.min(plot.xScale(point.x) + MARKER_LABEL_OFFSET, plot.right - labelWidth)}
+        y={plot.yScale(point.y) - MARKER_LABEL_OFFSET}
+        color="warningText"
+      >
+        {label}
+      </ChartText>
+    </>
+  );
+}
+
+function describeProfile({ points, fit, units }: ProfileChartProps): string {
+  return joinDetails([
+    `Load–velocity chart of ${formatCount(points.length, 'run')}`,
+    fit && `max speed ${units.speed.formatValue(fit.v0)}`,
+    !!fit?.l0 && `zero-speed load ${units.load.formatValue(fit.l0)}`,
+  ]);
+}
+
+/** Peak speed against load. The line is dashed beyond the heaviest load that was run. */
+export function ProfileChart(props: ProfileChartProps): ReactNode {
+  const { points, fit, prescription, earlierProfiles = [], units } = props;
+  const fits = fit ? [fit, ...earlierProfiles] : earlierProfiles;
+  const allPoints = [
+    ...points,
+    ...earlierProfiles.flatMap((profile) => profile.points),
+    ...(fit ? [] : [EMPTY_CHART_LIMITS]),
+  ];
+  const heaviestKg = findPeak(allPoints.map((point) => point.loadKg));
+  const maxL0 = Math.min(
+    findPeak(fits.map(({ l0 }) => l0 ?? 0)),
+    MAX_EXTRAPOLATION_FACTOR * heaviestKg,
+  );
+  const loads = [0, heaviestKg, maxL0, prescription?.loadKg ?? 0];
+  const speeds = [0, ...allPoints.map((point) => point.peakSpeedMs), ...fits.map(({ v0 }) => v0)];
+
+  function renderMarks(plot: Plot): ReactNode {
+    return (
+      <>
+        {earlierProfiles.map((profile, index) => (
+          <ProfileMarks key={index} isEarlier plot={plot} points={profile.points} fit={profile} />
+        ))}
+        <ProfileMarks plot={plot} points={points} fit={fit} />
+        {fit && prescription && (
+          <PrescriptionMarker
+            plot={plot}
+            point={getLinePoint(fit, prescription.loadKg)}
+            label={`${prescription.decrementPct}% · ${units.load.formatValue(prescription.loadKg)}`}
+          />
+        )}
+      </>
+    );
+  }
+
+  const yAxis = createLinearAxis(speeds, { unit: units.speed, intervalCount: 5 });
+  return (
+    <Chart
+      label={describeProfile(props)}
+      xAxis={createLinearAxis(loads, { unit: units.load, intervalCount: 4, hasSymbol: true })}
+      panels={[{ title: units.speed.symbol, yAxis, renderMarks }]}
+    />
+  );
+}
