@@ -2,6 +2,7 @@ import type { Clock } from '@/interfaces/Clock';
 import type { Device } from '@/interfaces/Device';
 import type { Network } from '@/interfaces/Network';
 import type { Unsubscribe } from '@/interfaces/Observable';
+import { watchTransition } from './watchTransition';
 
 export interface RefreshTriggerSources {
   clock: Clock;
@@ -21,9 +22,7 @@ export function watchRefreshTriggers(
     listener();
   }
   const subscriptions = [network.isConnected, device.isInForeground].map((condition) =>
-    condition.subscribe(() => {
-      if (condition.getValue()) listener();
-    }),
+    watchTransition(condition, true, listener),
   );
   return () => {
     cancelInterval();
