@@ -1,0 +1,68 @@
+import {
+  type Category,
+  type Direction,
+  DIRECTIONS,
+  type Exercise,
+  type LoadingMethod,
+  type MachineType,
+  type Mode,
+  type SyncedRecord,
+} from './entities';
+
+export type ExerciseFields = Omit<Exercise, keyof SyncedRecord>;
+
+/** The enum fields of an exercise. Each one restricts those after it. */
+export type ExerciseSelection = Pick<
+  Exercise,
+  'machineType' | 'category' | 'mode' | 'direction' | 'loadingMethod'
+>;
+
+/** The allowed values of a field; the first is its default. */
+type Options<T> = readonly [T, ...T[]];
+
+export const CATEGORIES_BY_MACHINE_TYPE: Record<MachineType, Options<Category>> = {
+  sprint: ['sprint', 'changeOfDirection'],
+  strength: ['strength'],
+};
+
+export const MODES_BY_CATEGORY: Record<Category, Options<Mode>> = {
+  sprint: ['resisted', 'assisted', 'variable'],
+  changeOfDirection: ['resisted', 'assisted'],
+  strength: ['isotonic', 'isokinetic', 'variable'],
+};
+
+/** The line only pulls: it assists toward the machine and resists away from it. */
+export function listDirections(category: Category, mode: Mode): Options<Direction> {
+  if (mode === 'assisted') return ['toward'];
+  return category === 'changeOfDirection' ? DIRECTIONS : ['away'];
+}
+
+/** A speed decrement needs a profile, which describes only resisted straight sprints. */
+export function listLoadingMethods(category: Category, mode: Mode): Options<LoadingMethod> {
+  if (mode === 'variable') return ['variable'];
+  return category === 'sprint' && mode === 'resisted'
+    ? ['fixedKg', 'percentBW', 'speedDecrement']
+    : ['fixedKg', 'percentBW'];
+}
+
+export function isPercentagePreset(loadingMethod: LoadingMethod): boolean {
+  return loadingMethod === 'percentBW' || loadingMethod === 'speedDecrement';
+}
+
+function selectOption<T>(options: Options<T>, value: T): T {
+  return options.includes(value) ? value : options[0];
+}
+
+/** Replaces each value that an earlier field rules out with that field's default. */
+export function resolveSelection(selection: ExerciseSelection): ExerciseSelection {
+  const { machineType } = selection;
+  const category = selectOption(CATEGORIES_BY_MACHINE_TYPE[machineType], selection.category);
+  const mode = selectOption(MODES_BY_CATEGORY[category], selection.mode);
+  return {
+    machineType,
+    category,
+    mode,
+    direction: selectOption(listDirections(category, mode), selection.direction),
+    loadingMethod: selectOption(listLoadingMethods(category, mode), selection.loadingMethod),
+  };
+}
