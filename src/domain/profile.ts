@@ -1,6 +1,6 @@
 import { clamp, round } from 'es-toolkit';
 import { linearRegression, linearRegressionLine, rSquared } from 'simple-statistics';
-import type { Profile, ProfileFit, ProfilePoint, Rep } from './entities';
+import type { ProfileFit, ProfilePoint } from './entities';
 import type { Units } from './units';
 
 export type LoadSpeedPoint = Pick<ProfilePoint, 'loadKg' | 'peakSpeedMs'>;
@@ -62,18 +62,4 @@ export function describeProfileWarning(warning: ProfileWarning, units: Units): s
     case 'narrowLoadSpan':
       return `The loads span less than ${units.load.formatValue(MIN_LOAD_SPAN_KG)}. A heavier run makes the profile more reliable.`;
   }
-}
-
-/**
- * Returns whether a rep that `profile` was fitted to has since been discarded or moved to another
- * athlete. A rep that is absent from `reps` does not count: it may not have been pulled yet.
- */
-export function hasCorrectedRep(
-  profile: Pick<Profile, 'athleteId' | 'points'>,
-  reps: readonly Pick<Rep, 'id' | 'athleteId' | 'status'>[],
-): boolean {
-  const repIds = new Set(profile.points.map((point) => point.repId));
-  return reps.some(
-    (rep) => repIds.has(rep.id) && (rep.status !== 'valid' || rep.athleteId !== profile.athleteId),
-  );
 }

@@ -1,5 +1,15 @@
-import { concatTraces, createLegTrace, createRestTrace, createTrace } from '@tests/support/traces';
+import {
+  concatTraces,
+  createLegTrace,
+  createRestTrace,
+  createTrace,
+  negateSpeeds,
+} from '@tests/support/traces';
 import { calculateRepetitions, calculateSpeedLossPct } from './repetitions';
+
+function listRepetitions(samples) {
+  return calculateRepetitions(samples, 'away');
+}
 
 function createLift(durationS, rangeM = 0.6) {
   return concatTraces(
@@ -10,7 +20,7 @@ function createLift(durationS, rangeM = 0.6) {
 }
 
 it('measures the concentric phase of a repetition', () => {
-  const [repetition] = calculateRepetitions(concatTraces(createRestTrace(1), createLift(1)));
+  const [repetition] = listRepetitions(concatTraces(createRestTrace(1), createLift(1)));
   expect(repetition).toEqual({
     rangeM: expect.closeTo(0.6, 2),
     meanSpeedMs: expect.closeTo(0.62, 2),
@@ -22,10 +32,15 @@ it('measures the concentric phase of a repetition', () => {
   });
 });
 
+it('measures the leg in the direction of the exercise', () => {
+  const samples = createLift(0.5);
+  expect(calculateRepetitions(negateSpeeds(samples), 'toward')).toEqual(listRepetitions(samples));
+});
+
 it('finds each repetition of a slow set', () => {
-  expect(
-    calculateRepetitions(concatTraces(createLift(6), createLift(7), createLift(8))),
-  ).toHaveLength(3);
+  expect(listRepetitions(concatTraces(createLift(6), createLift(7), createLift(8)))).toHaveLength(
+    3,
+  );
 });
 
 it('does not split a repetition at a sticking point', () => {
@@ -34,33 +49,33 @@ it('does not split a repetition at a sticking point', () => {
     createLegTrace(-0.02, 0.3),
     createLift(0.5, 0.3),
   );
-  expect(calculateRepetitions(samples)).toHaveLength(1);
+  expect(listRepetitions(samples)).toHaveLength(1);
 });
 
 it('ignores a short pull before the set', () => {
   expect(
-    calculateRepetitions(concatTraces(createLift(0.5, 0.1), createLift(1), createLift(1))).length,
+    listRepetitions(concatTraces(createLift(0.5, 0.1), createLift(1), createLift(1))).length,
   ).toBe(2);
 });
 
 it('ignores a repetition that the recording cuts short', () => {
   const samples = concatTraces(createLift(1), createLift(1)).filter(({ timeS }) => timeS < 3.7);
-  expect(calculateRepetitions(samples)).toHaveLength(1);
+  expect(listRepetitions(samples)).toHaveLength(1);
 });
 
 it('finds no repetition in sensor noise', () => {
   expect(
-    calculateRepetitions(createTrace((timeS) => 0.02 * Math.sin(40 * timeS), { durationS: 5 })),
+    listRepetitions(createTrace((timeS) => 0.02 * Math.sin(40 * timeS), { durationS: 5 })),
   ).toEqual([]);
 });
 
 it('measures speed loss from the fastest repetition to the last', () => {
-  const repetitions = calculateRepetitions(
+  const repetitions = listRepetitions(
     concatTraces(createLift(1.1), createLift(1), createLift(1.25)),
   );
   expect(calculateSpeedLossPct(repetitions)).toBeCloseTo(20, 0);
 });
 
 it('has no speed loss for one repetition', () => {
-  expect(calculateSpeedLossPct(calculateRepetitions(createLift(1)))).toBeNull();
+  expect(calculateSpeedLossPct(listRepetitions(createLift(1)))).toBeNull();
 });

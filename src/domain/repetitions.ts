@@ -1,9 +1,9 @@
 import { mean, median, sum } from 'es-toolkit';
-import type { Sample } from './entities';
+import type { Direction, Sample } from './entities';
 import { createSpeedTrace, type SpeedTrace } from './motion';
 import { findPeak, integrateSeries, resampleChannel } from './series';
 
-/** The concentric phase of one repetition, in which the line moves away from the machine. */
+/** The concentric phase of one repetition: the leg in the exercise's direction. */
 export interface Repetition {
   rangeM: number;
   meanSpeedMs: number;
@@ -56,8 +56,11 @@ function trimRest(rise: IndexRange, { filteredSpeeds }: SpeedTrace): IndexRange 
 }
 
 /** Returns the complete repetitions of a strength set, in order. */
-export function calculateRepetitions(samples: readonly Sample[]): Repetition[] {
-  const trace = createSpeedTrace(samples, { category: 'strength', direction: 'away' });
+export function calculateRepetitions(
+  samples: readonly Sample[],
+  direction: Direction,
+): Repetition[] {
+  const trace = createSpeedTrace(samples, { category: 'strength', direction });
   const setForces = resampleChannel(samples, 'forceN');
   const setPowers = resampleChannel(samples, 'powerW').map(Math.abs);
   const repetitions = findRises(integrateSeries(trace.rawSpeeds, trace.intervalS))
