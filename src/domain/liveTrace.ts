@@ -1,4 +1,4 @@
-import type { Sample } from './entities';
+import type { Category, Sample } from './entities';
 
 /** The offset of each value within one point of `TraceFrame.points`. */
 export const POINT_OFFSETS = { timeS: 0, speedMs: 1, forceN: 2, powerW: 3 } as const;
@@ -16,4 +16,16 @@ export interface TraceFrame {
 export interface TraceSource {
   /** Returns the same object until samples are appended. */
   getFrame: () => TraceFrame;
+  /** Calls `listener` after samples are appended, and returns a function that unsubscribes. */
+  subscribe: (listener: () => void) => () => void;
+}
+
+const PEAK_FORCE_N_PER_KG = 15;
+const MIN_PEAK_FORCE_N = 50;
+
+/** Returns typical maxima for a rep at `totalLoadKg`, so that the axes rarely change during it. */
+export function estimateMaxima(category: Category, totalLoadKg: number): Sample {
+  const [timeS, speedMs] = category === 'strength' ? [20, 1.5] : [6, 9];
+  const forceN = Math.max(totalLoadKg * PEAK_FORCE_N_PER_KG, MIN_PEAK_FORCE_N);
+  return { timeS, speedMs, forceN, powerW: forceN * speedMs };
 }

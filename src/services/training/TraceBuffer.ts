@@ -1,5 +1,6 @@
 import type { Sample } from '@/domain/entities';
 import { POINT_OFFSETS, POINT_SIZE, type TraceFrame, type TraceSource } from '@/domain/liveTrace';
+import { Store } from '@/services/Store';
 
 export const MAX_POINT_COUNT = 400;
 const REST_SPEED_MS = 0.2;
@@ -28,6 +29,9 @@ export class TraceBuffer implements TraceSource {
   /** The running values at the latest sample below `REST_SPEED_MS`. */
   private lastRest: { timeS: number; distanceM: number; maxSpeedMs: number } | null = null;
   private frame: TraceFrame | null = null;
+  private readonly revision = new Store(0);
+
+  readonly subscribe = this.revision.subscribe;
 
   /** `samples` must be in time order and free of spikes. */
   appendSamples(samples: readonly Sample[]): void {
@@ -37,6 +41,7 @@ export class TraceBuffer implements TraceSource {
       this.updateOnset();
     }
     this.frame = null;
+    this.revision.setValue(this.revision.getValue() + 1);
   }
 
   getFrame(): TraceFrame {
