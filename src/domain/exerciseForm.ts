@@ -128,11 +128,9 @@ export function createExerciseSchema(
       const isUnedited = hasSameUnit && values[name] !== '' && values[name] === initialValues[name];
       return isUnedited ? initialExercise[name] : parseField(name, createFieldSchema(field));
     });
-    return {
-      ...selection,
-      ...numbers,
-      name: parseField('name', nameSchema),
-      synchro: values.synchro,
-    };
+    const name = parseField('name', nameSchema);
+    // The preset always applies and is required, so it is null only beside an issue.
+    const presetValue = numbers.presetValue ?? z.NEVER;
+    return { ...selection, ...numbers, name, presetValue, synchro: values.synchro };
   });
 }
