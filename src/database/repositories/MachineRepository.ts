@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Database } from '@/database/Database';
 import { machines } from '@/database/schema';
 import type { RememberedMachine } from '@/domain/machine';
@@ -10,14 +10,14 @@ export class MachineRepository {
     return this.dependencies.database.query.select().from(machines).orderBy(machines.name);
   }
 
-  /** Creates or replaces `machine`. Another machine that has its label loses that label. */
+  /** Creates or replaces `machine`. Another machine of its type loses the same label. */
   saveMachine(machine: RememberedMachine): Promise<void> {
     return this.dependencies.database.runTransaction(async (transaction) => {
       if (machine.label) {
         await transaction
           .update(machines)
           .set({ label: null })
-          .where(eq(machines.label, machine.label));
+          .where(and(eq(machines.type, machine.type), eq(machines.label, machine.label)));
       }
       await transaction
         .insert(machines)

@@ -1,5 +1,6 @@
 import {
   and,
+  asc,
   count,
   desc,
   eq,
@@ -43,7 +44,7 @@ export interface BestsRequest extends BestScope {
 }
 
 const MAX_TREND_LENGTH = 200;
-const RECENT_SPRINT_COUNT = 10;
+const RECENT_SPRINT_COUNT = 20;
 /** Equalling a best does not replace it. */
 const BEST_FIRST = [desc(reps.peakSpeedMs), reps.recordedAt];
 
@@ -84,16 +85,20 @@ export class RepRepository extends Repository {
       .orderBy(reps.recordedAt, reps.id);
   }
 
-  /** Returns a page of valid and discarded reps, oldest first. */
-  async listRepPage(filter: RepFilter, { cursor, limit }: PageRequest): Promise<Page<Rep>> {
+  /** Returns a page of valid and discarded reps, by default oldest first. */
+  async listRepPage(
+    filter: RepFilter,
+    { cursor, limit, isNewestFirst = false }: PageRequest & { isNewestFirst?: boolean },
+  ): Promise<Page<Rep>> {
+    const [direction, comparison] = isNewestFirst ? [desc, lt] : [asc, gt];
     const isAfterCursor = cursor
-      ? sql`(${reps.recordedAt}, ${reps.id}) > (${cursor.timestamp}, ${cursor.id})`
+      ? comparison(sql`(${reps.recordedAt}, ${reps.id})`, sql`(${cursor.timestamp}, ${cursor.id})`)
       : undefined;
     const rows = await this.query
       .select()
       .from(reps)
       .where(and(matchesFilter(filter), isAfterCursor))
-      .orderBy(reps.recordedAt, reps.id)
+      .orderBy(direction(reps.recordedAt), direction(reps.id))
       .limit(limit + 1);
     return createPage(rows, limit, ({ recordedAt }) => recordedAt);
   }
