@@ -41,7 +41,7 @@ export interface BleTransport {
   requestPermission: () => Promise<boolean>;
   /** Reports the current state, then each change. */
   watchRadioState: (listener: (state: RadioState) => void) => Unsubscribe;
-  /** Reports devices that advertise `serviceUuid`, each possibly many times. */
+  /** Reports each advertisement of `serviceUuid`, which must be the same in every call. */
   startScan: (serviceUuid: string, listener: AdvertisementListener) => Unsubscribe;
   connect: (request: ConnectionRequest) => Promise<BleConnection>;
 }

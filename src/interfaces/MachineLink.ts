@@ -6,6 +6,7 @@ export type MachineErrorCode =
   | 'radioOff'
   | 'permissionDenied'
   | 'radioUnsupported'
+  | 'locationDisabled'
   | 'scanFailed'
   | 'unsupportedMachine'
   | 'connectionFailed'
