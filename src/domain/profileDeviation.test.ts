@@ -1,6 +1,7 @@
 import { buildProfile, buildRep } from '@tests/support/factories';
 import {
   calculateProfileDeviation,
+  findProfileForRep,
   formatProfileDeviation,
   shouldSuggestNewProfile,
 } from './profileDeviation';
@@ -63,4 +64,15 @@ it.each([
 
 it('suggests no new profile because of sprints before the profile', () => {
   expect(shouldSuggestNewProfile(profile, createReps([7, 7, 7, 7, 7], 2026))).toBe(false);
+});
+
+it('compares a rep with the last profile before it', () => {
+  const laterProfile = buildProfile({ createdAt: '2027-02-01T00:00:00.000Z' });
+  expect(findProfileForRep(rep, [laterProfile, profile])).toBe(profile);
+});
+
+it('compares a profile run with the profile that it belongs to', () => {
+  const points = [{ loadKg: 10, peakSpeedMs: 7.76, repId: rep.id }];
+  const ownProfile = buildProfile({ createdAt: '2027-02-01T00:00:00.000Z', points });
+  expect(findProfileForRep(rep, [ownProfile, profile])).toBe(ownProfile);
 });

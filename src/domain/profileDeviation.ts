@@ -14,6 +14,14 @@ export function getTotalLoad(rep: Pick<Rep, 'loadKg' | 'machineIds'>): number {
   return rep.loadKg * Math.max(rep.machineIds.length, 1);
 }
 
+/** Returns the profile that `rep` is a run of or else, of `profiles` (newest first), the last before it. */
+export function findProfileForRep(rep: Rep, profiles: readonly Profile[]): Profile | undefined {
+  return profiles.find(
+    ({ createdAt, points }) =>
+      createdAt <= rep.recordedAt || points.some(({ repId }) => repId === rep.id),
+  );
+}
+
 /**
  * Returns the percentage by which `rep` was faster (positive) or slower than `profile` predicts.
  * Null unless `rep` is a valid resisted sprint that was long enough to reach top speed.

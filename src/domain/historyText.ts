@@ -1,0 +1,25 @@
+import { formatDay, formatTimeOfDay } from './dates';
+import type { Rep, Session, Timestamp } from './entities';
+import { BODY_SIDE_LABELS, MODE_LABELS } from './labels';
+import { joinDetails } from './text';
+import type { Units } from './units';
+
+export function getSessionTitle({ name, kind }: Pick<Session, 'name' | 'kind'>): string {
+  return kind === 'profile' ? joinDetails(['Profile test', name]) : (name ?? 'Training session');
+}
+
+/** Returns "Today, 10:04". */
+export function formatDayAndTime(timestamp: Timestamp, now: number): string {
+  return `${formatDay(timestamp, now)}, ${formatTimeOfDay(timestamp)}`;
+}
+
+/** Returns "Resisted · 8.0 kg · Left"; a synchro load reads "2 × 8.0 kg". */
+export function formatRepConditions(rep: Rep, units: Units): string {
+  const machineCount = rep.machineIds.length;
+  const load = units.load.formatValue(rep.loadKg);
+  return joinDetails([
+    MODE_LABELS[rep.mode],
+    machineCount > 1 ? `${machineCount} × ${load}` : load,
+    rep.bodySide && BODY_SIDE_LABELS[rep.bodySide],
+  ]);
+}

@@ -1,0 +1,20 @@
+import { buildRep } from '@tests/support/factories';
+import { calculateTrendChangePct } from './trend';
+
+const heavyRep = buildRep({ loadKg: 20, peakSpeedMs: 6 });
+const latestRep = buildRep({ loadKg: 8, peakSpeedMs: 8.4 });
+
+it('measures the change from the first rep at the latest load', () => {
+  const reps = [heavyRep, buildRep({ loadKg: 8, peakSpeedMs: 8 }), latestRep];
+  expect(calculateTrendChangePct(reps, 'peakSpeedMs')).toBeCloseTo(5);
+});
+
+it('has no change without an earlier rep at the latest load', () => {
+  expect(calculateTrendChangePct([heavyRep, latestRep], 'peakSpeedMs')).toBeNull();
+});
+
+it('has no change in time when the latest rep did not finish', () => {
+  expect(
+    calculateTrendChangePct([buildRep(), buildRep({ finishTimeS: null })], 'finishTimeS'),
+  ).toBeNull();
+});
