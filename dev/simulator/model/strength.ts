@@ -30,7 +30,7 @@ function simulateStroke({ peakSpeedMs, speedLimitMs, getLoadKg }: Stroke): LineS
   const getSpeed = (progress: number): number =>
     Math.min(Math.abs(peakSpeedMs) * Math.sin(Math.PI * progress), speedLimitMs ?? Infinity);
   const step = 0.01;
-  const meanSpeedMs = meanBy(range(0, 1, step), getSpeed);
+  const meanSpeedMs = meanBy(range(1 / step), (index) => getSpeed(index * step));
   const durationS = RANGE_OF_MOTION_M / meanSpeedMs;
 
   return samplePhase(durationS, (progress) => {
