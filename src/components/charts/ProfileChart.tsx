@@ -4,7 +4,7 @@ import { type LoadSpeedPoint, predictSpeed } from '@/domain/profile';
 import { findPeak } from '@/domain/series';
 import { formatCount, joinDetails } from '@/domain/text';
 import type { Units } from '@/domain/units';
-import { createLinearAxis } from './axes';
+import { createLinearAxis } from '@/domain/axes';
 import { Chart } from './Chart';
 import { estimateTextWidth, type Plot, type Point } from './chartLayout';
 import { ChartText, useChartFontSize } from './ChartText';

@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { Timestamp } from '@/domain/entities';
 import type { Unit } from '@/domain/units';
-import { createDateAxis, createLinearAxis } from './axes';
+import { createDateAxis, createLinearAxis } from '@/domain/axes';
 import { Chart, type ChartPanel } from './Chart';
 import { ChartLine, ChartPoints } from './marks';
 import { SERIES_TEXT_COLORS, type SeriesColor } from './seriesColors';

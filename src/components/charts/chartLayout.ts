@@ -1,6 +1,6 @@
 import { type ScaleLinear, scaleLinear } from 'd3-scale';
 import { sumBy } from 'es-toolkit';
-import type { Axis, Tick } from './axes';
+import type { Axis, Tick } from '@/domain/axes';
 
 export interface Point {
   x: number;

@@ -6,7 +6,7 @@ import {
   format,
   isSameDay,
 } from 'date-fns';
-import type { Unit } from '@/domain/units';
+import type { Unit } from './units';
 
 export interface Tick {
   value: number;

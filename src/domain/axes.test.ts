@@ -1,4 +1,4 @@
-import { createUnits, METRIC_PREFERENCES } from '@/domain/units';
+import { createUnits, METRIC_PREFERENCES } from './units';
 import { createDateAxis, createLinearAxis } from './axes';
 
 const metric = createUnits(METRIC_PREFERENCES);
