@@ -1,18 +1,17 @@
-import { once } from 'es-toolkit';
+import { toByteArray } from 'base64-js';
+import { noop, once } from 'es-toolkit';
 import { Platform } from 'react-native';
-import { BleManager, ConnectionPriority, State } from 'react-native-ble-plx';
+import { BleManager, ConnectionPriority, ScanMode, State } from 'react-native-ble-plx';
 import type {
   AdvertisementListener,
   BleConnection,
   BleTransport,
   ConnectionRequest,
 } from '@/interfaces/BleTransport';
-import type { Clock } from '@/interfaces/Clock';
 import { MachineError, type RadioState } from '@/interfaces/MachineLink';
 import type { Unsubscribe } from '@/interfaces/Observable';
 import { BlePlxConnection } from './ble/BlePlxConnection';
 import { requestAndroidPermissions } from './ble/requestAndroidPermissions';
-import { SharedScan } from './ble/SharedScan';
 import { toMachineError } from './ble/toMachineError';
 
 /** iOS would otherwise wait without limit for a machine that is off. */
@@ -33,9 +32,6 @@ export class BlePlxTransport implements BleTransport {
   /** Lazy, because creating the manager shows the iOS permission prompt. */
   private readonly getManager = once(() => new BleManager());
   private readonly connections = new Map<string, BlePlxConnection>();
-  private scan: SharedScan | null = null;
-
-  constructor(private readonly dependencies: { clock: Clock }) {}
 
   async requestPermission(): Promise<boolean> {
     if (Platform.OS === 'android') return requestAndroidPermissions(Platform.Version);
@@ -53,16 +49,26 @@ export class BlePlxTransport implements BleTransport {
   }
 
   startScan(serviceUuid: string, listener: AdvertisementListener): Unsubscribe {
-    if (!this.scan || this.scan.hasEnded) {
-      const scan = new SharedScan({
-        ...this.dependencies,
-        manager: this.getManager(),
-        serviceUuid,
-      });
-      void this.waitForRadioState().then(() => scan.start());
-      this.scan = scan;
-    }
-    return this.scan.addListener(listener);
+    const manager = this.getManager();
+    const reportError = (error: unknown): void => listener.onError(toMachineError(error, 'scanFailed'));
+    // Without duplicates, iOS may report a device only once, before its scan response has arrived.
+    const options = { allowDuplicates: true, scanMode: ScanMode.LowLatency };
+    manager
+      .startDeviceScan([serviceUuid], options, (error, device) => {
+        if (!device) {
+          reportError(error);
+          return;
+        }
+        listener.onAdvertisement({
+          deviceId: device.id,
+          // The system caches `name`; `localName` is what the device advertises now.
+          name: device.localName ?? device.name,
+          serviceData: toByteArray(device.serviceData?.[serviceUuid] ?? ''),
+        });
+      })
+      .catch(reportError);
+    // Stopping fails only if there is no native scan left to stop.
+    return () => void manager.stopDeviceScan().catch(noop);
   }
 
   async connect(request: ConnectionRequest): Promise<BleConnection> {

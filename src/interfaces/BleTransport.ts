@@ -41,7 +41,7 @@ export interface BleTransport {
   requestPermission: () => Promise<boolean>;
   /** Reports the current state, then each change. */
   watchRadioState: (listener: (state: RadioState) => void) => Unsubscribe;
-  /** Reports each advertisement of `serviceUuid`, which must be the same in every call. */
+  /** Reports each advertisement of `serviceUuid`. One scan runs at a time, on a ready radio. */
   startScan: (serviceUuid: string, listener: AdvertisementListener) => Unsubscribe;
   connect: (request: ConnectionRequest) => Promise<BleConnection>;
 }

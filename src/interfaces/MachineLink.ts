@@ -50,6 +50,7 @@ export interface MachineLink {
   arm: (armId: number) => Promise<void>;
   /** Writes Stop synchronously; pending `configure` and `arm` calls reject as `cancelled`. */
   stop: () => Promise<void>;
+  /** No event follows, not even `disconnected`. */
   disconnect: () => Promise<void>;
 }
 
@@ -74,6 +75,7 @@ export interface MachineConnector {
   requestPermission: () => Promise<boolean>;
   /** Reports the current state, then each change. */
   watchRadioState: (listener: (state: RadioState) => void) => Unsubscribe;
+  /** Reports a machine each time it advertises. One scan runs at a time, on a ready radio. */
   startScan: (listener: ScanListener) => Unsubscribe;
   /** Resolves once `listener` is subscribed to the machine's events. It sends no command. */
   connect: (machineId: string, listener: (event: MachineEvent) => void) => Promise<MachineLink>;

@@ -89,8 +89,6 @@ export const bleModule = {
   state: async () => nativeState.adapterState,
   startDeviceScan: jest.fn(async () => {
     nativeState.isScanning = true;
-    if (nativeState.adapterState === 'Unknown') failScan('BluetoothInUnknownState');
-    if (nativeState.adapterState === 'PoweredOff') failScan('BluetoothPoweredOff');
   }),
   stopDeviceScan: async () => {
     nativeState.isScanning = false;

@@ -29,7 +29,7 @@ async function connectDevice(deviceId = 'first') {
 }
 
 beforeEach(() => {
-  transport = new BlePlxTransport({ clock });
+  transport = new BlePlxTransport();
 });
 
 afterEach(resetBleModule);

@@ -30,15 +30,12 @@ export class GattMachineConnector implements MachineConnector {
     return this.dependencies.transport.watchRadioState(listener);
   }
 
-  /** Reports each machine once, although it advertises several times per second. */
   startScan({ onMachine, onError }: ScanListener): Unsubscribe {
-    const reportedIds = new Set<string>();
     return this.dependencies.transport.startScan(MACHINE_SERVICE_UUID, {
       onError,
       onAdvertisement: ({ deviceId, name, serviceData }) => {
         const identity = decodeIdentity(serviceData);
-        if (!identity || reportedIds.has(deviceId)) return;
-        reportedIds.add(deviceId);
+        if (!identity) return;
         const displayName = normalizeName(name ?? '') || MACHINE_TYPE_LABELS[identity.type];
         onMachine({ id: deviceId, name: displayName, ...identity });
       },
