@@ -38,6 +38,16 @@ test('deletes the previous export', async () => {
   expect(firstFile.exists).toBe(false);
 });
 
+test('keeps an export intact while another one runs', async () => {
+  await expoFileExchange.shareCsv('reps.csv', async (appendText) => {
+    appendText('a');
+    await expoFileExchange.shareCsv('reps.csv', async (appendOtherText) => appendOtherText('x'));
+    appendText('b');
+  });
+
+  expect(await getSharedFile().text()).toBe('ab');
+});
+
 test('shares nothing when the writer rejects', async () => {
   const sharing = expoFileExchange.shareCsv('reps.csv', () => Promise.reject(new Error('I/O')));
 

@@ -5,16 +5,27 @@ import { shareAsync } from 'expo-sharing';
 import type { FileExchange } from '@/interfaces/FileExchange';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
+const CSV_TYPE = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
+const PDF_TYPE = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
+
+let startedCount = 0;
+let finishedCount = 0;
 
 /**
- * Returns the location of `fileName` in an emptied cache directory. A file is deleted by the next
- * exchange, not by its own: on Android the receiving app reads it after `shareAsync` resolves.
+ * Runs `task` with an unused location for `fileName` in the cache. The file is deleted by a later
+ * call, not by this one: on Android the receiving app reads it after `shareAsync` resolves.
  */
-function allocateCacheFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'exchange');
-  if (directory.exists) directory.delete();
-  directory.create();
-  return new File(directory, fileName);
+async function runWithCacheFile<T>(fileName: string, task: (file: File) => Promise<T>): Promise<T> {
+  const rootDirectory = new Directory(Paths.cache, 'exchange');
+  if (startedCount === finishedCount && rootDirectory.exists) rootDirectory.delete();
+  const directory = new Directory(rootDirectory, String(startedCount));
+  directory.create({ intermediates: true });
+  startedCount++;
+  try {
+    return await task(new File(directory, fileName));
+  } finally {
+    finishedCount++;
+  }
 }
 
 export const expoFileExchange: FileExchange = {
@@ -22,23 +33,26 @@ export const expoFileExchange: FileExchange = {
     // No type filter: Android providers label CSV files with many different MIME types.
     const asset = (await getDocumentAsync()).assets?.[0];
     if (!asset) return null;
-    const file = allocateCacheFile('picked');
-    await new File(asset.uri).move(file);
-    return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+    return runWithCacheFile('picked', async (file) => {
+      await new File(asset.uri).move(file);
+      return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+    });
   },
 
-  async shareCsv(fileName, writeContent) {
-    const file = allocateCacheFile(fileName);
-    file.create();
-    await writeContent((text) => file.write(text, { append: true }));
-    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  shareCsv(fileName, writeContent) {
+    return runWithCacheFile(fileName, async (file) => {
+      file.create();
+      await writeContent((text) => file.write(text, { append: true }));
+      await shareAsync(file.uri, CSV_TYPE);
+    });
   },
 
-  async sharePdf(fileName, html) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
-    // The printed file has a random name, which the recipient would see.
-    const file = allocateCacheFile(fileName);
-    await new File(uri).move(file);
-    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  sharePdf(fileName, html) {
+    return runWithCacheFile(fileName, async (file) => {
+      const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+      // The printed file has a random name, which the recipient would see.
+      await new File(uri).move(file);
+      await shareAsync(file.uri, PDF_TYPE);
+    });
   },
 };

@@ -29,7 +29,7 @@ export interface ExerciseFormValues extends ExerciseSelection, Record<NumberFiel
   synchro: boolean;
 }
 
-export interface NumberField extends NumberFieldRules {
+interface NumberField extends NumberFieldRules {
   /** A field that does not apply is hidden and stored as null. */
   isApplicable: boolean;
   isOptional?: boolean;
@@ -69,7 +69,7 @@ export function getNumberFields(
   return mapValues(fields, (field, name) => ({ range: FIELD_LIMITS[name], ...field }));
 }
 
-export function createFieldSchema(field: NumberField): z.ZodType<number | null, string> {
+function createFieldSchema(field: NumberField): z.ZodType<number | null, string> {
   return field.isOptional ? createOptionalNumberSchema(field) : createNumberSchema(field);
 }
 
@@ -82,6 +82,17 @@ export function createFormValues(exercise: ExerciseFields, units: Units): Exerci
     name: exercise.name,
     synchro: exercise.synchro,
   };
+}
+
+/** Returns each number field's SI value for a live preview; null while its text is invalid. */
+export function parseValidNumbers(
+  values: ExerciseFormValues,
+  units: Units,
+): Record<NumberFieldName, number | null> {
+  return mapValues(
+    getNumberFields(values, units),
+    (field, name) => createFieldSchema(field).safeParse(values[name]).data ?? null,
+  );
 }
 
 /** Applies a picker's `change`, and clears each number whose meaning it alters. */

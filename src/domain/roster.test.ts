@@ -1,8 +1,8 @@
 import { assert, property, string } from 'fast-check';
 import { findDuplicates, parseRoster } from './roster';
 
-function parseAthlete(text: string, massUnit?: 'kg' | 'lb') {
-  const { athletes, errors } = parseRoster(text, massUnit);
+function parseAthlete(text: string) {
+  const { athletes, errors } = parseRoster(text);
   expect(errors).toEqual([]);
   return athletes[0]!;
 }
@@ -67,8 +67,8 @@ describe('cells', () => {
     ['Weight (kg)', '176.4 lbs', 80.01],
     ['Weight (lb)', '80kg', 80],
   ])('reads "%s" of "%s" as %d kg', (heading, cell, expectedKg) => {
-    expect(parseAthlete(`Name;${heading}\nJo;${cell}`)).toMatchObject({
-      bodyMassKg: expect.closeTo(expectedKg, 2),
+    expect(parseRoster(`Name;${heading}\nJo;${cell}`)).toMatchObject({
+      athletes: [{ bodyMassKg: expect.closeTo(expectedKg, 2) }],
       isMassUnitAssumed: false,
     });
   });
@@ -78,8 +78,8 @@ describe('cells', () => {
   });
 
   test('reads an unlabelled weight in the default unit and flags the assumption', () => {
-    expect(parseAthlete('Name,Weight\nJo,176.4', 'lb')).toMatchObject({
-      bodyMassKg: expect.closeTo(80.01, 2),
+    expect(parseRoster('Name,Weight\nJo,176.4', 'lb')).toMatchObject({
+      athletes: [{ bodyMassKg: expect.closeTo(80.01, 2) }],
       isMassUnitAssumed: true,
     });
   });

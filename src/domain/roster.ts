@@ -1,5 +1,5 @@
 import type { Athlete } from './entities';
-import { isLayoutRow, parseRosterRow, type RosterAthlete } from './rosterRows';
+import { hasUnitlessMass, isLayoutRow, parseRosterRow, type RosterAthlete } from './rosterRows';
 import { readRosterTable } from './rosterTable';
 import { createSearchKey, formatCount, normalizeName } from './text';
 import type { UnitPreferences } from './units';
@@ -17,6 +17,8 @@ export interface Roster {
   errors: RosterError[];
   /** The headings of the columns that are not imported. */
   ignoredHeadings: string[];
+  /** Whether `defaultMassUnit` was applied, which the coach should confirm. */
+  isMassUnitAssumed: boolean;
 }
 
 export type DuplicateSource = { type: 'stored' } | { type: 'row'; rowNumber: number };
@@ -24,7 +26,12 @@ export type DuplicateSource = { type: 'stored' } | { type: 'row'; rowNumber: num
 type AthleteIdentity = Pick<Athlete, 'name' | 'birthYear'>;
 
 function createUnreadableRoster(message: string): Roster {
-  return { athletes: [], errors: [{ rowNumber: null, message }], ignoredHeadings: [] };
+  return {
+    athletes: [],
+    errors: [{ rowNumber: null, message }],
+    ignoredHeadings: [],
+    isMassUnitAssumed: false,
+  };
 }
 
 /**
@@ -48,7 +55,8 @@ export function parseRoster(
   const ignoredHeadings = table.headings
     .map(normalizeName)
     .filter((heading, index) => heading && !table.columns.some((column) => column.index === index));
-  const roster: Roster = { athletes: [], errors: [], ignoredHeadings };
+  const isMassUnitAssumed = rows.some((row) => hasUnitlessMass(row, table.columns));
+  const roster: Roster = { athletes: [], errors: [], ignoredHeadings, isMassUnitAssumed };
   for (const row of rows) {
     const result = parseRosterRow(row, table, defaultMassUnit);
     if (typeof result === 'string')

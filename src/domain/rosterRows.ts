@@ -24,8 +24,6 @@ export interface RosterAthlete extends Pick<
   rowNumber: number;
   groupNames: string[];
   tagLabels: string[];
-  /** Whether neither the heading nor the cell names the unit of the body mass. */
-  isMassUnitAssumed: boolean;
 }
 
 interface Cell {
@@ -51,6 +49,14 @@ export function isLayoutRow(row: RosterRow, columns: RosterColumn[]): boolean {
     SUMMARY_NAME_PATTERN.test(texts.join(' ')) ||
     matchColumns(texts).filter(isNameColumn).length === texts.length
   );
+}
+
+/** Whether `row` has a body mass whose unit neither its heading nor its cell names. */
+export function hasUnitlessMass(row: RosterRow, columns: RosterColumn[]): boolean {
+  const unitlessColumns = columns.filter(
+    ({ field, unitName }) => field === 'bodyMass' && !unitName,
+  );
+  return listFilledCells(row, unitlessColumns).some(({ text }) => !hasMassUnit(text));
 }
 
 /** Returns the athlete in `row`, or a message that names each unreadable cell. */
@@ -103,7 +109,6 @@ export function parseRosterRow(
   ].filter((cell) => cell !== undefined);
   if (!nameCells[0]) return 'The name is missing.';
   const name = nameCells.map(({ text }) => text).join(' ');
-  const massCell = findCell('bodyMass');
   const athlete = {
     rowNumber: row.rowNumber,
     name: unwrapResult(nameSchema.safeParse(name), nameCells[0]) ?? name,
@@ -114,7 +119,6 @@ export function parseRosterRow(
     birthYear: readNumber('birthYear', parseBirthYear),
     groupNames: readList('groups'),
     tagLabels: readList('tags'),
-    isMassUnitAssumed: massCell ? !massCell.column.unitName && !hasMassUnit(massCell.text) : false,
   };
   return messages.length > 0 ? messages.join(' ') : athlete;
 }
