@@ -37,6 +37,17 @@ export function showErrorToast(title: string, message?: string): void {
   showBanner({ title, message, tone: 'danger' }, ERROR_OR_ACTION_MILLIS);
 }
 
+/** Shows or updates a notice of how far a long task is (`fraction` is 0 to 1) until `hideToast`. */
+export function showProgressToast(title: string, fraction: number): void {
+  const message = `${Math.round(fraction * 100)}%`;
+  const banner: BannerProps = { title, message, tone: 'primary', icon: 'hourglass' };
+  Toast.show({ type: 'banner', props: banner, autoHide: false });
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastBanner(banner: BannerProps): ReactNode {
   const colors = useColors();
   return (

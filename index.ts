@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+import { createDeviceDependencies } from '@/adapters/createDeviceDependencies';
+import { App } from '@/App';
+import { startAppServices } from '@/services/startAppServices';
+
+void preventAutoHideAsync();
+
+// Services outlive React's root, which Android remounts when it recreates the activity.
+const services = startAppServices(createDeviceDependencies());
+
+registerRootComponent(() => createElement(App, { services }));

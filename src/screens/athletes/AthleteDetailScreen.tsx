@@ -1,0 +1,3 @@
+export function AthleteDetailScreen(): null {
+  return null;
+}

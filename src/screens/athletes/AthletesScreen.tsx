@@ -1,0 +1,3 @@
+export function AthletesScreen(): null {
+  return null;
+}

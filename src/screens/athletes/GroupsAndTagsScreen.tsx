@@ -1,0 +1,3 @@
+export function GroupsAndTagsScreen(): null {
+  return null;
+}

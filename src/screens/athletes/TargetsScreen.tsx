@@ -1,0 +1,3 @@
+export function TargetsScreen(): null {
+  return null;
+}

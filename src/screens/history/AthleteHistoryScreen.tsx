@@ -1,0 +1,3 @@
+export function AthleteHistoryScreen(): null {
+  return null;
+}

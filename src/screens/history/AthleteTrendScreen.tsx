@@ -1,0 +1,3 @@
+export function AthleteTrendScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RepDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ActiveSessionBar(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LiveSessionScreen(): null {
+  return null;
+}

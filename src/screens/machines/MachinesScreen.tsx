@@ -1,0 +1,3 @@
+export function MachinesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProfileBuilderScreen(): null {
+  return null;
+}

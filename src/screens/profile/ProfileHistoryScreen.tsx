@@ -1,0 +1,3 @@
+export function ProfileHistoryScreen(): null {
+  return null;
+}

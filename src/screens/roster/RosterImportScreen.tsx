@@ -1,0 +1,3 @@
+export function RosterImportScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SessionSetupScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SubscriptionBanner(): null {
+  return null;
+}

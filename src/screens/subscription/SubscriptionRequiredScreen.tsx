@@ -1,0 +1,3 @@
+export function SubscriptionRequiredScreen(): null {
+  return null;
+}

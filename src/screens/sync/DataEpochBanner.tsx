@@ -1,0 +1,3 @@
+export function DataEpochBanner(): null {
+  return null;
+}

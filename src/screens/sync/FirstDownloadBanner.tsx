@@ -1,0 +1,3 @@
+export function FirstDownloadBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SyncChip(): null {
+  return null;
+}
