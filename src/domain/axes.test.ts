@@ -1,5 +1,5 @@
-import { createUnits, METRIC_PREFERENCES } from './units';
 import { createDateAxis, createLinearAxis } from './axes';
+import { createUnits, METRIC_PREFERENCES } from './units';
 
 const metric = createUnits(METRIC_PREFERENCES);
 const speedOptions = { unit: metric.speed, intervalCount: 5 };

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { createLinearAxis } from '@/domain/axes';
 import type { ProfileFit } from '@/domain/entities';
 import { type LoadSpeedPoint, predictSpeed } from '@/domain/profile';
 import { findPeak } from '@/domain/series';
 import { formatCount, joinDetails } from '@/domain/text';
 import type { Units } from '@/domain/units';
-import { createLinearAxis } from '@/domain/axes';
 import { Chart } from './Chart';
 import { estimateTextWidth, type Plot, type Point } from './chartLayout';
 import { ChartText, useChartFontSize } from './ChartText';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { createLinearAxis } from '@/domain/axes';
 import { findPeak } from '@/domain/series';
 import type { StoredTrace } from '@/domain/storedTrace';
 import type { Units } from '@/domain/units';
-import { createLinearAxis } from '@/domain/axes';
 import { Chart, type ChartPanel } from './Chart';
 import { ChartArea, ChartLine } from './marks';
 import { SERIES_TEXT_COLORS } from './seriesColors';

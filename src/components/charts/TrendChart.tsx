@@ -1,13 +1,13 @@
 import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { createDateAxis, createLinearAxis } from '@/domain/axes';
 import type { Timestamp } from '@/domain/entities';
 import type { Unit } from '@/domain/units';
-import { createDateAxis, createLinearAxis } from '@/domain/axes';
 import { Chart, type ChartPanel } from './Chart';
 import { ChartLine, ChartPoints } from './marks';
 import { SERIES_TEXT_COLORS, type SeriesColor } from './seriesColors';
 
-export interface TrendSeries {
+export interface TrendSeries extends Pick<ChartPanel, 'flex'> {
   name: string;
   unit: Unit;
   color: SeriesColor;
@@ -17,13 +17,14 @@ export interface TrendSeries {
 /** With more points than this the markers would hide the line, so only the latest has one. */
 const MAX_MARKER_COUNT = 30;
 
-function createPanel({ name, unit, color, points }: TrendSeries): ChartPanel {
+function createPanel({ name, unit, color, flex, points }: TrendSeries): ChartPanel {
   const linePoints = points.map(({ timestamp, value }) => ({ x: Date.parse(timestamp), y: value }));
   const markers = linePoints.length > MAX_MARKER_COUNT ? linePoints.slice(-1) : linePoints;
   const values = points.map((point) => point.value);
   return {
     title: `${name} (${unit.symbol})`,
     titleColor: SERIES_TEXT_COLORS[color],
+    flex,
     yAxis: createLinearAxis(values, { unit, intervalCount: 3 }),
     renderMarks: (plot) => (
       <>
