@@ -50,7 +50,8 @@ export class BlePlxTransport implements BleTransport {
 
   startScan(serviceUuid: string, listener: AdvertisementListener): Unsubscribe {
     const manager = this.getManager();
-    const reportError = (error: unknown): void => listener.onError(toMachineError(error, 'scanFailed'));
+    const reportError = (error: unknown): void =>
+      listener.onError(toMachineError(error, 'scanFailed'));
     // Without duplicates, iOS may report a device only once, before its scan response has arrived.
     const options = { allowDuplicates: true, scanMode: ScanMode.LowLatency };
     manager

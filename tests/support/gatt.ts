@@ -1,6 +1,7 @@
 import type { MachineSettings } from '@/domain/machine';
 import type { MachineEvent } from '@/interfaces/MachineLink';
 import { GattMachineConnector } from '@/services/machines/gatt/GattMachineConnector';
+import type { MachineFaults } from '@dev/simulator/faults';
 import { LOCAL_SETTINGS } from '@dev/simulator/machineCatalog';
 import { SimulatedBleTransport, type SimulatorOptions } from '@dev/simulator/SimulatedBleTransport';
 import { ManualClock } from './ManualClock';
@@ -34,4 +35,17 @@ export async function openLink(options: Partial<SimulatorOptions> = {}) {
     getSamples: () => events.flatMap((event) => (event.type === 'samples' ? event.samples : [])),
     getActivities: () => events.flatMap((event) => (event.type === 'status' ? event.activity : [])),
   };
+}
+
+/** Records one whole 30 m sprint at 8 kg. */
+export async function recordRun(
+  options: Partial<SimulatorOptions> = {},
+  faults: Partial<MachineFaults> = {},
+) {
+  const context = await openLink(options);
+  await context.armMachine();
+  context.machine.setFaults(faults);
+  context.machine.startRun();
+  await context.clock.advanceTime(15_000);
+  return context;
 }

@@ -17,10 +17,12 @@ import {
   ARM_LAYOUT,
   CHARACTERISTICS,
   OPCODES,
-  RESPONSE_TIMEOUT_MILLIS,
   RESULT_CODES,
   SUPPORTED_GENERATION,
 } from './protocol';
+
+/** Longer than a command's timeout, because a read may be queued behind four subscriptions. */
+const READ_TIMEOUT_MILLIS = 3000;
 
 interface Dependencies {
   connection: BleConnection;
@@ -29,6 +31,7 @@ interface Dependencies {
 }
 
 type CharacteristicName = keyof typeof CHARACTERISTICS;
+type Decoder<T> = (bytes: Uint8Array) => T | null;
 
 export class GattMachineLink implements MachineLink {
   private readonly commandQueue: CommandQueue;
@@ -129,16 +132,14 @@ export class GattMachineLink implements MachineLink {
     const { clock, connection } = this.dependencies;
     const bytes = await new Promise<Uint8Array>((resolve, reject) => {
       const cancelTimeout = clock.setTimeout(() => {
-        const message = `${name} was not read within ${RESPONSE_TIMEOUT_MILLIS} ms`;
+        const message = `${name} was not read within ${READ_TIMEOUT_MILLIS} ms`;
         reject(new MachineError('timeout', message));
-      }, RESPONSE_TIMEOUT_MILLIS);
+      }, READ_TIMEOUT_MILLIS);
       connection.read(CHARACTERISTICS[name]).finally(cancelTimeout).then(resolve, reject);
     });
     return decodeOrThrow(name, bytes, decode);
   }
 }
-
-type Decoder<T> = (bytes: Uint8Array) => T | null;
 
 function decodeOrThrow<T>(valueName: string, bytes: Uint8Array, decode: Decoder<T>): T {
   const value = decode(bytes);
