@@ -1,15 +1,17 @@
 import { chunk, groupBy } from 'es-toolkit';
+import { isOneOf } from '@/database/conditions';
 import type { Reader, Transaction } from '@/database/Database';
 import { deleteRecords } from '@/database/records/deleteRecords';
 import { mergeRecords } from '@/database/records/mergeRecords';
+import { enqueueWrites } from '@/database/records/queueRows';
 import {
   ENTITY_TABLES,
   type EntityRecords,
   readRecords,
   readRepsWithSamples,
 } from '@/database/records/recordRows';
-import type { Entity } from '@/database/schema';
-import type { RepWithSamples, Timestamp } from '@/domain/entities';
+import { type Entity, reps } from '@/database/schema';
+import type { Rep, RepWithSamples, Timestamp } from '@/domain/entities';
 
 export const ENTITIES = Object.keys(ENTITY_TABLES) as Entity[];
 
@@ -41,6 +43,23 @@ export async function readChange(
   return payload ? ({ entity, entityId, op, payload } as Change) : null;
 }
 
+/**
+ * A queued edit that outranks a pulled move puts the rep back under its former athlete. Marking it
+ * as a reassignment makes that athlete's deletion reach the server's copy of the rep.
+ */
+async function markRevertedMoves(transaction: Transaction, pulledReps: Rep[]): Promise<void> {
+  if (pulledReps.length === 0) return;
+  const pulledAthleteIds = new Map(pulledReps.map(({ id, athleteId }) => [id, athleteId]));
+  const localReps = await transaction
+    .select({ id: reps.id, athleteId: reps.athleteId })
+    .from(reps)
+    .where(isOneOf(reps.id, [...pulledAthleteIds.keys()]));
+  const ids = localReps
+    .filter(({ id, athleteId }) => athleteId !== pulledAthleteIds.get(id))
+    .map(({ id }) => id);
+  await enqueueWrites(transaction, { entity: 'rep', op: 'upsert', isReassignment: true }, ids);
+}
+
 /** Stores the server's `changes` without queueing them. */
 export async function applyChanges(
   transaction: Transaction,
@@ -55,6 +74,8 @@ export async function applyChanges(
   for (const { entity, batch } of batches) {
     const records = batch.flatMap(({ payload }) => payload ?? []);
     if (records.length > 0) await mergeRecords(transaction, entity, records);
+    const pulledReps = records.filter((record) => 'samples' in record);
+    await markRevertedMoves(transaction, pulledReps);
   }
   // Deletions come last, so that an athlete's cascade spares the reps that were moved away.
   for (const { entity, batch } of batches) {

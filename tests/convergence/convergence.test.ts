@@ -1,0 +1,80 @@
+import { range } from 'es-toolkit';
+import { ENTITIES, readChange } from '@/database/repositories/syncChanges';
+import { ContractClient } from '@tests/contract/ContractClient';
+import { listQueueRows } from '@tests/support/database';
+import type { SyncTablet } from '@tests/support/SyncTablet';
+import { SERVER_FACTORIES, type TestServer } from '@tests/support/testServers';
+import { RecordLedger } from './RecordLedger';
+import { Scenario } from './Scenario';
+
+const { SYNC_SERVER = 'in-memory', SYNC_FIRST_SEED = 1, SYNC_SEED_COUNT = 12 } = process.env;
+const SEEDS = range(Number(SYNC_SEED_COUNT)).map((index) => Number(SYNC_FIRST_SEED) + index);
+
+let server: TestServer;
+let clients: ContractClient[];
+
+beforeAll(async () => {
+  server = await SERVER_FACTORIES[SYNC_SERVER]();
+  const createClient = async () => new ContractClient(server, await server.createCoach()).logIn();
+  clients = await Promise.all([createClient(), createClient()]);
+});
+
+afterAll(() => server?.stop());
+
+/** Every seed reuses the two accounts, because creating one on the real server takes seconds. */
+async function resetCoach(client: ContractClient) {
+  await client.sendRequest('DELETE /account/data');
+  await client.pullChanges();
+  return { client, credentials: client.credentials, ledger: new RecordLedger(client.dataEpoch) };
+}
+
+async function readServerRecords(client: ContractClient) {
+  const upserts = (await client.pullChanges()).filter(({ op }) => op === 'upsert');
+  return Object.fromEntries(upserts.map(({ entityId, payload }) => [entityId, payload]));
+}
+
+async function readTabletRecords(tablet: SyncTablet) {
+  const recordsById = {};
+  for (const entity of ENTITIES) {
+    for (const { id: entityId } of await tablet.listRecords(entity)) {
+      const change = await readChange(tablet.database.query, { entity, entityId, op: 'upsert' });
+      const samples = change.payload.samples && Buffer.from(change.payload.samples);
+      recordsById[entityId] = { ...change.payload, samples: samples?.toString('base64') };
+    }
+  }
+  return recordsById;
+}
+
+function findViolations(recordsById, ledger: RecordLedger) {
+  const lostReps = ledger.listRequiredReps().filter((rep) => {
+    return recordsById[rep.id]?.samples !== rep.samples;
+  });
+  const records = Object.values(recordsById);
+  const orphans = records.filter(({ athleteId }) => athleteId && !(athleteId in recordsById));
+  return {
+    lostRepIds: lostReps.map(({ id }) => id),
+    orphanIds: orphans.map(({ id }) => id),
+    restoredOrForeignIds: Object.keys(recordsById).filter((id) => !ledger.isAllowed(id)),
+  };
+}
+
+it.each(SEEDS)('converges without losing, restoring or leaking data: seed %d', async (seed) => {
+  const coaches = await Promise.all(clients.map(resetCoach));
+  const scenario = new Scenario(seed, server, coaches);
+  await scenario.runSteps();
+
+  for (const coach of coaches) {
+    await scenario.settleTablets(coach);
+    const serverRecords = await readServerRecords(coach.client);
+    expect(findViolations(serverRecords, coach.ledger)).toEqual({
+      lostRepIds: [],
+      orphanIds: [],
+      restoredOrForeignIds: [],
+    });
+    for (const tablet of scenario.tablets) {
+      expect(await readTabletRecords(tablet)).toEqual(serverRecords);
+      expect(await listQueueRows(tablet.database)).toEqual([]);
+    }
+  }
+  await Promise.all(scenario.tablets.map((tablet) => tablet.signOut()));
+});
