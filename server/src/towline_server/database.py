@@ -6,6 +6,7 @@ from contextlib import contextmanager
 
 from alembic import command
 from alembic.config import Config
+from psycopg.conninfo import make_conninfo
 from pydantic_core import to_json
 from sqlalchemy import URL, Connection, Engine, create_engine, exc, func, make_url, select
 from sqlalchemy.orm import Session, sessionmaker
@@ -30,6 +31,14 @@ def parse_database_url(database_url: str) -> URL:
     if url.get_backend_name() not in {"postgres", "postgresql"}:
         raise ValueError(message)
     return url.set(drivername="postgresql+psycopg", query={**CONNECTION_DEFAULTS, **url.query})
+
+
+def get_conninfo(database_url: str) -> str:
+    """Return the connection string for psycopg, where it is used without SQLAlchemy."""
+    url = parse_database_url(database_url)
+    return make_conninfo(
+        **(url.translate_connect_args(database="dbname", username="user") | dict(url.query))
+    )
 
 
 def create_database_engine(database_url: str) -> Engine:

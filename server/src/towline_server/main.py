@@ -28,7 +28,7 @@ async def open_context(settings: Settings, mailer: Mailer | None) -> AsyncIterat
         jwt_secret=settings.jwt_secret,
         session_factory=create_session_factory(engine),
         mailer=mailer or SmtpMailer(settings),
-        change_listener=ChangeListener(engine.url),
+        change_listener=ChangeListener(settings.database_url),
     )
     with run_scheduler(context.session_factory):
         async with context.change_listener.run_in_background():

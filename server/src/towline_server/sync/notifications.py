@@ -7,8 +7,10 @@ from contextlib import asynccontextmanager, contextmanager, suppress
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import URL, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
+
+from towline_server.database import get_conninfo
 
 logger = logging.getLogger(__name__)
 
@@ -24,8 +26,8 @@ def notify_change(session: Session, coach_id: UUID) -> None:
 class ChangeListener:
     """Shares one LISTEN connection between all WebSockets of a worker."""
 
-    def __init__(self, database_url: URL) -> None:
-        self._database_url = database_url.set(drivername="postgresql")
+    def __init__(self, database_url: str) -> None:
+        self._conninfo = get_conninfo(database_url)
         self._events_by_coach_id: dict[str, set[asyncio.Event]] = {}
 
     @contextmanager
@@ -60,8 +62,8 @@ class ChangeListener:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _receive_notifications(self) -> None:
-        url = self._database_url.render_as_string(hide_password=False)
-        async with await psycopg.AsyncConnection.connect(url, autocommit=True) as connection:
+        connection = await psycopg.AsyncConnection.connect(self._conninfo, autocommit=True)
+        async with connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             # Notifications sent while there was no connection are lost.
             self._set_events(self._events_by_coach_id)
