@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import initSqlJs, { type Database } from 'sql.js';
 import type { OpenSqlConnection } from '@/interfaces/SqlConnection';
 import { executeSqlJsQuery } from './executeSqlJsQuery';
@@ -13,6 +14,8 @@ export function createInMemorySqlFiles(): OpenSqlConnection {
   function closeFile(fileName: string): void {
     const database = openDatabases.get(fileName);
     if (!database) return;
+    // `export` refuses an open transaction, and `rollback` throws if there is none.
+    attempt(() => database.run('rollback'));
     closedFiles.set(fileName, database.export());
     openDatabases.delete(fileName);
     database.close();

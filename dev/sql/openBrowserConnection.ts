@@ -24,7 +24,7 @@ export async function openBrowserConnection(fileName: string): Promise<SqlConnec
     async executeQuery(sql, parameters) {
       const rows = executeSqlJsQuery(database, sql, parameters);
       hasUnsavedWrites ||= WRITE_PATTERN.test(sql);
-      // `export` reopens the database, so it must not run inside a transaction.
+      // `export` copies the whole file, so a transaction that only reads must not trigger it.
       if (sql === 'vacuum' || (sql === 'commit' && hasUnsavedWrites)) {
         await file.writeBytes(database.export());
         hasUnsavedWrites = false;

@@ -11,6 +11,29 @@ async function insertGroupAndThrow(transaction) {
   throw new Error('Task failed');
 }
 
+it.each([
+  ['journal_mode', 'wal'],
+  ['synchronous', 2],
+  ['secure_delete', 1],
+])('sets %s to %s', async (pragmaName, expected) => {
+  const { connection } = await openTestDatabase();
+  expect(await connection.executeQuery(`pragma ${pragmaName}`, [])).toEqual([[expected]]);
+});
+
+it('keeps only committed rows after a crash during a transaction', async () => {
+  const openConnection = createInMemorySqlFiles();
+  const database = await openDatabase(await openConnection('coach.db'));
+  const committedGroup = buildGroup();
+  await database.runTransaction((transaction) => transaction.insert(groups).values(committedGroup));
+  let reopenedDatabase;
+  const interruptedWrite = database.runTransaction(async (transaction) => {
+    await transaction.insert(groups).values(buildGroup());
+    reopenedDatabase = await openDatabase(await openConnection('coach.db'));
+  });
+  await expect(interruptedWrite).rejects.toThrow('is closed');
+  expect(await reopenedDatabase.query.select().from(groups)).toEqual([committedGroup]);
+});
+
 it('rolls back a transaction whose task rejects', async () => {
   const { database } = await openTestDatabase();
   await expect(database.runTransaction(insertGroupAndThrow)).rejects.toThrow('Task failed');

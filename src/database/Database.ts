@@ -11,6 +11,18 @@ export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct'>;
 export type Transaction = Reader & Pick<SqliteRemoteDatabase, 'insert' | 'update' | 'delete'>;
 type ChangeListener = (changedTables: ReadonlySet<TableName>) => void;
 
+const CONNECTION_PRAGMAS = [
+  // A rep's samples leave part of one page unused. The size is fixed once the log is enabled.
+  'pragma page_size = 2048',
+  'pragma journal_mode = wal',
+  // Flushes the log at every commit; with `normal`, a power loss can undo the last commits.
+  'pragma synchronous = full',
+  // On iOS a plain fsync leaves the data in the drive's volatile cache.
+  'pragma fullfsync = on',
+  // Overwrites deleted rows with zeros.
+  'pragma secure_delete = on',
+];
+
 const WRITTEN_TABLE_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/;
 
 function createQueryBuilder(executeQuery: SqlConnection['executeQuery']): Transaction {
@@ -89,6 +101,7 @@ export class Database {
 /** Migrates the file to the current schema. On failure it closes `connection` and rejects. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   try {
+    for (const pragma of CONNECTION_PRAGMAS) await connection.executeQuery(pragma, []);
     await applyMigrations(connection, migrations);
   } catch (error) {
     await connection.close();

@@ -137,7 +137,8 @@ export const reps = sqliteTable(
 export const repSamples = sqliteTable('rep_samples', {
   /** The id of the rep. */
   id: text('id').primaryKey(),
-  samples: byteArray('samples').notNull(),
+  /** Null without samples: expo-sqlite can bind an empty array as a null pointer. */
+  samples: byteArray('samples'),
 });
 
 export const profiles = sqliteTable(

@@ -64,7 +64,7 @@ CREATE TABLE `profiles` (
 CREATE INDEX `profiles_by_athlete` ON `profiles` (`athlete_id`,`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `rep_samples` (
 	`id` text PRIMARY KEY NOT NULL,
-	`samples` blob NOT NULL
+	`samples` blob
 );
 --> statement-breakpoint
 CREATE TABLE `reps` (

@@ -68,7 +68,10 @@ export async function readRepsWithSamples(
   ids: string[],
 ): Promise<RepWithSamples[]> {
   return reader
-    .select({ ...getTableColumns(reps), samples: repSamples.samples })
+    .select({
+      ...getTableColumns(reps),
+      samples: sql<Uint8Array>`coalesce(${repSamples.samples}, x'')`,
+    })
     .from(reps)
     .innerJoin(repSamples, eq(repSamples.id, reps.id))
     .where(isOneOf(reps.id, ids));

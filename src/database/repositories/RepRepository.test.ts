@@ -23,6 +23,11 @@ describe('writes', () => {
     expect(await repositories.reps.countReps({})).toBe(1);
   });
 
+  it('reads samples that the driver stored as null as an empty array', async () => {
+    await createSprints([{ id: 'rep-1', samples: null }]);
+    expect((await repositories.reps.findRepWithSamples('rep-1')).samples).toHaveLength(0);
+  });
+
   it('keeps the samples of a corrected rep', async () => {
     const rep = buildRepWithSamples();
     await repositories.reps.createRep(rep);

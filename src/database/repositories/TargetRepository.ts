@@ -8,6 +8,14 @@ import { Repository } from './Repository';
 /** Changing this namespace would give every stored target a duplicate. */
 const TARGET_ID_NAMESPACE = '7b0f5c1e-3d52-4a86-9c47-e1a2d86b54f3';
 
+/** Every tablet derives the same id, so two of them cannot create two targets for one pair. */
+export function createTargetId({
+  athleteId,
+  exerciseId,
+}: Pick<Target, 'athleteId' | 'exerciseId'>): string {
+  return createUuidV5(`${athleteId}:${exerciseId}`, TARGET_ID_NAMESPACE);
+}
+
 export class TargetRepository extends Repository {
   /** Returns the athletes' targets, without the cleared ones. */
   async listTargets(athleteIds: string[]): Promise<Target[]> {
@@ -20,12 +28,9 @@ export class TargetRepository extends Repository {
     );
   }
 
-  /**
-   * Every tablet derives the same id from the athlete and the exercise. Null values clear a
-   * target, because a tombstone would block that id permanently.
-   */
+  /** Null values clear a target, because a tombstone would block its id permanently. */
   saveTarget(fields: RecordFields<Target>): Promise<Target> {
-    const id = createUuidV5(`${fields.athleteId}:${fields.exerciseId}`, TARGET_ID_NAMESPACE);
+    const id = createTargetId(fields);
     return this.runWrite((writer) => writer.saveRecord('target', { ...fields, id }));
   }
 }
