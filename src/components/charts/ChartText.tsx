@@ -36,8 +36,7 @@ export function ChartText({
   const fontSize = useChartFontSize();
   return (
     <Text
-      x={x}
-      y={y + BASELINE_OFFSET * fontSize}
+      transform={`translate(${x} ${y + BASELINE_OFFSET * fontSize})`}
       textAnchor={anchor}
       fill={colors[color]}
       fontFamily={isBold ? FONT_FAMILIES.bold : FONT_FAMILIES.regular}
