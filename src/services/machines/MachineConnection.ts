@@ -42,7 +42,8 @@ export class MachineConnection {
   private linkEpoch = 0;
   /** A link opens only after this settles: closing the previous one would also close it. */
   private previousOperation: Promise<unknown> = Promise.resolve();
-  private isConnectionRequested = false;
+  /** The coach's latest request to connect. */
+  private request = { isCancelled: true };
   private reconnectDelayMillis = FIRST_RECONNECT_DELAY_MILLIS;
   private cancelReconnect: CancelTimer = noop;
 
@@ -55,16 +56,17 @@ export class MachineConnection {
   /** Rejects with a `MachineError` if the attempt fails. Only a lost connection is retried. */
   async connect(): Promise<void> {
     if (this.store.getValue().status !== 'disconnected') return;
-    this.isConnectionRequested = true;
+    const request = { isCancelled: false };
+    this.request = request;
     this.store.mergeValue({ status: 'connecting' });
     await this.attemptConnection().catch((error: unknown) => {
-      if (this.isConnectionRequested) throw error;
+      if (!request.isCancelled) throw error;
     });
   }
 
   /** Sends Stop, then closes the link. It also cancels a connection or reconnection. */
   async disconnect(): Promise<void> {
-    this.isConnectionRequested = false;
+    this.request.isCancelled = true;
     await this.driver.stop();
     this.closeLink();
   }
@@ -80,7 +82,7 @@ export class MachineConnection {
     this.link = null;
 
     const { status } = this.store.getValue();
-    const shouldReconnect = this.isConnectionRequested && isMachineInUse({ status });
+    const shouldReconnect = !this.request.isCancelled && isMachineInUse({ status });
     if (shouldReconnect) this.scheduleReconnect();
     this.store.mergeValue({ status: shouldReconnect ? 'reconnecting' : 'disconnected' });
     this.driver.detachLink();
