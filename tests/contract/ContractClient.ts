@@ -1,4 +1,5 @@
 import { retry } from 'es-toolkit';
+import type { Coach } from '@/api/apiTypes';
 import { buildRep } from '@tests/support/factories';
 import type { Credentials } from '@tests/support/realServer';
 import type { TestServer } from '@tests/support/testServers';
@@ -21,6 +22,7 @@ export function editUpsert({ entity, payload }, changes) {
 
 /** Speaks plain HTTP as one coach, so that the app's client cannot hide a difference. */
 export class ContractClient {
+  coach: Coach;
   token = '';
   dataEpoch = 0;
   cursor = 0;
@@ -40,6 +42,7 @@ export class ContractClient {
 
   async logIn() {
     const { body } = await this.sendRequest('POST /auth/login', this.credentials);
+    this.coach = body.coach;
     this.token = body.token;
     this.dataEpoch = body.coach.dataEpoch;
     return this;

@@ -2,8 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { noop, retry } from 'es-toolkit';
 import fc from 'fast-check';
 import { ENTITIES } from '@/database/repositories/syncChanges';
+import type { ContractClient } from '@tests/contract/ContractClient';
 import { ManualClock } from '@tests/support/ManualClock';
-import type { Credentials } from '@tests/support/realServer';
 import { SyncTablet } from '@tests/support/SyncTablet';
 import type { TestServer } from '@tests/support/testServers';
 import { applyRandomEdit } from './edits';
@@ -15,7 +15,7 @@ const SYNC_PATHS = ['/sync/push', '/sync/pull'];
 const CLOCK_SKEWS_MILLIS = [-30 * millisecondsInDay, -5000, 0, 5000, 30 * millisecondsInDay];
 
 export interface ScenarioCoach {
-  credentials: Credentials;
+  client: ContractClient;
   ledger: RecordLedger;
 }
 
@@ -114,8 +114,13 @@ export class Scenario {
     const previousCoach = this.coachesByTablet.get(tablet);
     if (previousCoach && previousCoach !== coach) await tablet.signOut();
     tablet.network.setConnected(true);
+    if (previousCoach === coach) return this.syncTablet(tablet);
     this.coachesByTablet.set(tablet, coach);
-    await (previousCoach === coach ? this.syncTablet(tablet) : tablet.signIn(coach.credentials));
+    // The coach's first sign-in is replayed, because password hashing would dominate the run time.
+    const { client, ledger } = coach;
+    const login = { token: client.token, coach: { ...client.coach, dataEpoch: ledger.dataEpoch } };
+    tablet.network.replaceNextResponse('/auth/login', login);
+    await tablet.signIn(client.credentials);
   }
 
   private async requestDeletion(tablet: SyncTablet) {
