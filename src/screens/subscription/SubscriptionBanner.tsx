@@ -1,3 +1,12 @@
-export function SubscriptionBanner(): null {
-  return null;
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
+import { useCoachServices } from '@/contexts/CoachServicesContext';
+import { useObservable } from '@/hooks/useObservable';
+import { getSubscriptionNotice } from './subscriptionText';
+import { useSubscriptionCheck } from './useSubscriptionCheck';
+
+export function SubscriptionBanner(): ReactNode {
+  const notice = getSubscriptionNotice(useObservable(useCoachServices().subscription.state));
+  const check = useSubscriptionCheck();
+  return notice && <Banner {...notice} actions={[{ label: 'Check again', onPress: check.run }]} />;
 }
