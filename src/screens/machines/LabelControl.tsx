@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { AppText } from '@/components/AppText';
+import { Row } from '@/components/Flex';
+import { type Option, SegmentedControl } from '@/components/forms/SegmentedControl';
+import { useAction } from '@/components/useAction';
+import { useCoachServices } from '@/contexts/CoachServicesContext';
+import { MACHINE_LABELS, type MachineLabel, type MachineSummary } from '@/domain/machine';
+
+type LabelChoice = MachineLabel | 'none';
+
+const OPTIONS: Option<LabelChoice>[] = [
+  ...MACHINE_LABELS.map((label) => ({ value: label, label })),
+  { value: 'none', label: 'None' },
+];
+
+export function LabelControl({ machine }: { machine: MachineSummary }): ReactNode {
+  const { machines } = useCoachServices();
+  const labelling = useAction('Couldn’t save the label', (choice: LabelChoice) =>
+    machines.setLabel(machine.id, choice === 'none' ? null : choice),
+  );
+  return (
+    <Row gap="md" justify="space-between">
+      <AppText variant="detail" color="secondaryText">
+        Synchro label
+      </AppText>
+      <SegmentedControl
+        label={`Synchro label of ${machine.name}`}
+        options={OPTIONS}
+        value={machine.label ?? 'none'}
+        onChange={labelling.run}
+      />
+    </Row>
+  );
+}

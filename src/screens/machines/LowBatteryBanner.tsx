@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
+import { isBatteryLow } from '@/domain/battery';
+import type { MachineSummary } from '@/domain/machine';
+
+export function LowBatteryBanner({ machine }: { machine: MachineSummary }): ReactNode {
+  if (!isBatteryLow(machine.batteryPct)) return null;
+  return (
+    <Banner
+      icon="battery-dead"
+      title={`${machine.name} has a low battery`}
+      message="Charge it soon, or it may switch off during a rep."
+    />
+  );
+}
