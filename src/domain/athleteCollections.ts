@@ -32,6 +32,10 @@ export function isMember(athlete: Athlete, { kind, id }: Collection): boolean {
   return athlete[MEMBERSHIP_FIELDS[kind]].includes(id);
 }
 
+export function listMembers(athletes: Athlete[], collection: Collection): Athlete[] {
+  return athletes.filter((athlete) => isMember(athlete, collection));
+}
+
 /** Finds the collection with `name`, ignoring case and accents. */
 export function findCollectionByName(
   collections: Collection[],

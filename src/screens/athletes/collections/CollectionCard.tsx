@@ -1,4 +1,3 @@
-import { countBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -10,7 +9,7 @@ import {
   type Collection,
   COLLECTION_LABELS,
   type CollectionKind,
-  MEMBERSHIP_FIELDS,
+  listMembers,
 } from '@/domain/athleteCollections';
 import { formatCount } from '@/domain/text';
 import type { AthleteDirectory } from '@/hooks/athleteQueries';
@@ -35,8 +34,6 @@ export function CollectionCard({
   onEdit,
 }: CollectionCardProps): ReactNode {
   const collections = directory.collections[kind];
-  const membershipIds = directory.athletes.flatMap((athlete) => athlete[MEMBERSHIP_FIELDS[kind]]);
-  const memberCounts = countBy(membershipIds, (id) => id);
   return (
     <Card
       title={COLLECTION_LABELS[kind].plural}
@@ -56,7 +53,7 @@ export function CollectionCard({
               key={collection.id}
               hasChevron
               title={collection.name}
-              subtitle={formatCount(memberCounts[collection.id] ?? 0, 'athlete')}
+              subtitle={formatCount(listMembers(directory.athletes, collection).length, 'athlete')}
               leading={<RoundIcon name={ICONS[kind]} />}
               onPress={() => onEdit(collection)}
             />

@@ -13,7 +13,7 @@ import {
   type CollectionFormValues,
   type CollectionKind,
   createCollectionFormSchema,
-  isMember,
+  listMembers,
   MEMBERSHIP_FIELDS,
 } from '@/domain/athleteCollections';
 import { formatCount } from '@/domain/text';
@@ -43,9 +43,9 @@ export function CollectionFormSheet({
   const [id] = useState(() => collection?.id ?? createId());
   const [defaultValues] = useState<CollectionFormValues>(() => ({
     name: collection?.name ?? '',
-    memberIds: directory.athletes
-      .filter((athlete) => collection && isMember(athlete, collection))
-      .map((athlete) => athlete.id),
+    memberIds: collection
+      ? listMembers(directory.athletes, collection).map((member) => member.id)
+      : [],
   }));
   const otherCollections = directory.collections[kind].filter((other) => other.id !== id);
   const form = useForm({

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Flex';
+import { IconButton } from '@/components/IconButton';
+import { MetricGrid } from '@/components/MetricGrid';
+import { useSizeClass } from '@/components/theme';
+import { SPACING } from '@/constants/layout';
+import { formatBodyMass } from '@/domain/athleteText';
+import { joinDetails } from '@/domain/text';
+import { useUnits } from '@/hooks/useUnits';
+import { useOpenProfileBuilder } from '@/screens/athletes/useOpenProfileBuilder';
+import { useStackNavigation } from '@/screens/routes';
+import { listSummaryMetrics } from './listSummaryMetrics';
+import type { AthleteOverview } from './readAthleteOverview';
+
+interface AthleteSummaryCardProps {
+  overview: AthleteOverview;
+  onEdit: () => void;
+}
+
+export function AthleteSummaryCard({ overview, onEdit }: AthleteSummaryCardProps): ReactNode {
+  const { athlete, groups, tags } = overview;
+  const navigation = useStackNavigation();
+  const openProfileBuilder = useOpenProfileBuilder();
+  const units = useUnits();
+  const isCompact = useSizeClass() === 'compact';
+
+  const buttons = (
+    <Row gap="sm">
+      <Button
+        label="Targets"
+        variant="secondary"
+        style={isCompact && styles.wideButton}
+        onPress={() => navigation.navigate('Targets', { athleteId: athlete.id })}
+      />
+      <Button
+        label="New profile"
+        variant={isCompact ? 'primary' : 'secondary'}
+        style={isCompact && styles.wideButton}
+        onPress={() => openProfileBuilder([athlete.id])}
+      />
+    </Row>
+  );
+  return (
+    <Card style={styles.card}>
+      <Row gap="sm">
+        <Row flex={1} gap="lg">
+          <Avatar isLarge name={athlete.name} variant="solid" />
+          <Column flex={1} gap="xs">
+            <AppText
+              role="heading"
+              variant={isCompact ? 'subheading' : 'heading'}
+              numberOfLines={4}
+            >
+              {athlete.name}
+            </AppText>
+            <Row wrap style={styles.details}>
+              <AppText variant="detail" color="secondaryText">
+                {joinDetails([
+                  formatBodyMass(athlete, units),
+                  athlete.birthYear !== null && `Born ${athlete.birthYear}`,
+                ])}
+              </AppText>
+              {groups.map(({ id, name }) => (
+                <Badge key={id} label={name} tone="primary" />
+              ))}
+              {tags.map(({ id, label }) => (
+                <Badge key={id} label={label} />
+              ))}
+            </Row>
+          </Column>
+        </Row>
+        <IconButton
+          icon="create-outline"
+          label="Edit athlete"
+          color="primaryText"
+          onPress={onEdit}
+        />
+        {!isCompact && buttons}
+      </Row>
+      <MetricGrid metrics={listSummaryMetrics(overview, units)} columnCount={isCompact ? 2 : 4} />
+      {isCompact && buttons}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.lg },
+  details: { columnGap: SPACING.sm, rowGap: SPACING.xs },
+  wideButton: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { Card } from '@/components/Card';
+import { DividedList } from '@/components/DividedList';
+import { ListRow } from '@/components/ListRow';
+import { ValueText } from '@/components/ValueText';
+import { useAppServices } from '@/contexts/AppServicesContext';
+import { formatDay } from '@/domain/dates';
+import type { Rep } from '@/domain/entities';
+import { MODE_LABELS } from '@/domain/labels';
+import { joinDetails } from '@/domain/text';
+import { useUnits } from '@/hooks/useUnits';
+import { useStackNavigation } from '@/screens/routes';
+
+/** The athlete's best rep in each exercise. A row opens that exercise's trend. */
+export function BestsCard({ bests }: { bests: Rep[] }): ReactNode {
+  const { clock } = useAppServices();
+  const navigation = useStackNavigation();
+  const units = useUnits();
+  return (
+    <Card title="All-time bests">
+      <DividedList>
+        {bests.map((rep) => (
+          <ListRow
+            key={rep.exerciseId}
+            hasChevron
+            title={rep.exerciseName}
+            subtitle={joinDetails([
+              MODE_LABELS[rep.mode],
+              units.load.formatValue(rep.loadKg),
+              formatDay(rep.recordedAt, clock.now()),
+            ])}
+            trailing={
+              <ValueText
+                variant="cardTitle"
+                value={units.speed.formatNumber(rep.peakSpeedMs)}
+                unit={units.speed.symbol}
+              />
+            }
+            onPress={() =>
+              navigation.navigate('AthleteTrend', {
+                athleteId: rep.athleteId,
+                exerciseId: rep.exerciseId,
+              })
+            }
+          />
+        ))}
+      </DividedList>
+    </Card>
+  );
+}

@@ -1,0 +1,32 @@
+import { createMetric, type Metric } from '@/components/MetricGrid';
+import type { TargetValues } from '@/domain/athleteTargets';
+import { formatFieldNumber } from '@/domain/fieldSchemas';
+import { calculateDecrementLoad } from '@/domain/load';
+import type { Units } from '@/domain/units';
+import type { AthleteOverview } from './readAthleteOverview';
+
+/** On a linear profile, power peaks at half of the maximum speed. */
+const PEAK_POWER_DECREMENT_PCT = 50;
+
+function createTargetMetric(label: string, target: TargetValues, units: Units): Metric {
+  if (target.targetSpeedMs !== null) return createMetric(label, target.targetSpeedMs, units.speed);
+  if (target.targetLoadKg !== null) return createMetric(label, target.targetLoadKg, units.load);
+  return { label, value: formatFieldNumber(target.targetDecrementPct), unit: '% slower' };
+}
+
+export function listSummaryMetrics(
+  { profiles, exerciseTargets }: AthleteOverview,
+  units: Units,
+): Metric[] {
+  const { v0 = null, l0 = null } = profiles[0] ?? {};
+  const decrementLoadKg = l0 === null ? null : calculateDecrementLoad(l0, PEAK_POWER_DECREMENT_PCT);
+  const [firstTarget] = exerciseTargets;
+  return [
+    createMetric('Max speed v0', v0, units.speed),
+    createMetric('Zero-speed load L0', l0, units.load),
+    createMetric(`Load at ${PEAK_POWER_DECREMENT_PCT}% decrement`, decrementLoadKg, units.load),
+    firstTarget?.target
+      ? createTargetMetric(`Target · ${firstTarget.exercise.name}`, firstTarget.target, units)
+      : { label: 'Target', value: null },
+  ];
+}
