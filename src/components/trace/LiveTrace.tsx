@@ -1,10 +1,10 @@
 import { range, zip } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { Colors } from '@/constants/colors';
+import { createLinearAxis } from '@/domain/axes';
 import type { Sample } from '@/domain/entities';
 import { POINT_OFFSETS, POINT_SIZE, type TraceFrame, type TraceSource } from '@/domain/liveTrace';
 import type { Units } from '@/domain/units';
-import { createLinearAxis } from '../charts/axes';
 import { Chart, type ChartPanel } from '../charts/Chart';
 import { LABEL_GAP, type Plot } from '../charts/chartLayout';
 import { ChartText, useChartFontSize } from '../charts/ChartText';
