@@ -1,5 +1,5 @@
 import { buildRep } from '@tests/support/factories';
-import { calculateTrendChangePct } from './trend';
+import { calculateTrendChangePct, formatChangePct } from './trend';
 
 const heavyRep = buildRep({ loadKg: 20, peakSpeedMs: 6 });
 const latestRep = buildRep({ loadKg: 8, peakSpeedMs: 8.4 });
@@ -17,4 +17,12 @@ it('has no change in time when the latest rep did not finish', () => {
   expect(
     calculateTrendChangePct([buildRep(), buildRep({ finishTimeS: null })], 'finishTimeS'),
   ).toBeNull();
+});
+
+it.each([
+  [7.66, '+7.7%'],
+  [-0.4, '−0.4%'],
+  [-0.04, '0.0%'],
+])('formats a change of %d as %s', (changePct, expected) => {
+  expect(formatChangePct(changePct)).toBe(expected);
 });

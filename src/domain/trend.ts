@@ -22,3 +22,10 @@ export function calculateTrendChangePct(reps: readonly Rep[], metric: TrendMetri
   const latestValue = latest[metric];
   return baselineValue && latestValue !== null ? (latestValue / baselineValue - 1) * 100 : null;
 }
+
+/** Returns "+7.7%", "−0.4%" or "0.0%". */
+export function formatChangePct(changePct: number): string {
+  const magnitude = Math.abs(changePct).toFixed(1);
+  const sign = changePct < 0 ? '−' : '+';
+  return `${Number(magnitude) === 0 ? '' : sign}${magnitude}%`;
+}

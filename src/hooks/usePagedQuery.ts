@@ -1,4 +1,9 @@
-import { type InfiniteData, type QueryKey, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
 import type { Repositories } from '@/database/createRepositories';
 import type { Page, PageCursor, PageRequest } from '@/database/paging';
@@ -18,7 +23,11 @@ function flattenPages<T>({ pages }: InfiniteData<Page<T>>): T[] {
 }
 
 /** The data is the items of every page that has been loaded. */
-export function usePagedQuery<T>({ queryKey, tables, readPage }: PagedQuery<T>): UseInfiniteQueryResult<T[]> {
+export function usePagedQuery<T>({
+  queryKey,
+  tables,
+  readPage,
+}: PagedQuery<T>): UseInfiniteQueryResult<T[]> {
   const { repositories } = useCoachServices();
   return useInfiniteQuery({
     queryKey,

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ListRow';
+import { useAppServices } from '@/contexts/AppServicesContext';
 import type { SessionSummary } from '@/database/repositories/SessionRepository';
 import { formatDay } from '@/domain/dates';
 import { formatCount, joinDetails } from '@/domain/text';
 import { useStackNavigation } from '@/screens/routes';
 import { RepSpeed } from './RepSpeed';
 import { formatSessionExercises } from './session/formatSessionExercises';
-import { useAppServices } from '@/contexts/AppServicesContext';
 
 interface AthleteSessionRowProps {
   /** Summarises this athlete's reps only. */

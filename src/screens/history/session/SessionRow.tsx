@@ -1,0 +1,104 @@
+import { format } from 'date-fns';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Column } from '@/components/Flex';
+import { ListRow } from '@/components/ListRow';
+import { useColors, useSizeClass } from '@/components/theme';
+import { RADIUS, SPACING } from '@/constants/layout';
+import type { SessionSummary } from '@/database/repositories/SessionRepository';
+import { formatTimeOfDay } from '@/domain/dates';
+import type { Timestamp } from '@/domain/entities';
+import { getSessionTitle } from '@/domain/historyText';
+import { formatCount, joinDetails } from '@/domain/text';
+import { RepSpeed } from '../RepSpeed';
+import { formatSessionExercises } from './formatSessionExercises';
+import { useResumeSession } from './useResumeSession';
+
+interface SessionRowProps {
+  session: SessionSummary;
+  /** Whether `session` summarises one athlete's reps. */
+  isAthleteHistory: boolean;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+function DateTile({
+  timestamp,
+  isSelected,
+}: {
+  timestamp: Timestamp;
+  isSelected: boolean;
+}): ReactNode {
+  const colors = useColors();
+  const color = isSelected ? 'onFill' : 'primaryText';
+  return (
+    <Column
+      style={[styles.tile, { backgroundColor: colors[isSelected ? 'primaryFill' : 'primaryTint'] }]}
+    >
+      <AppText allowFontScaling={false} variant="caption" weight="medium" color={color}>
+        {format(timestamp, 'EEE')}
+      </AppText>
+      <AppText allowFontScaling={false} variant="label" weight="bold" color={color}>
+        {format(timestamp, 'd')}
+      </AppText>
+    </Column>
+  );
+}
+
+export function SessionRow({
+  session,
+  isAthleteHistory,
+  isSelected,
+  onSelect,
+}: SessionRowProps): ReactNode {
+  const colors = useColors();
+  const sizeClass = useSizeClass();
+  const resumeSession = useResumeSession(session);
+  const { startedAt, bestRep } = session;
+  const repCount = formatCount(session.repCount, 'rep');
+  const rowProps = {
+    leading: <DateTile timestamp={startedAt} isSelected={isSelected} />,
+    hasChevron: sizeClass !== 'expanded',
+    'aria-selected': isSelected,
+    style: [styles.row, isSelected && { backgroundColor: colors.primaryTint }],
+  };
+
+  if (isAthleteHistory) {
+    return (
+      <ListRow
+        {...rowProps}
+        title={formatSessionExercises(session)}
+        subtitle={joinDetails([formatTimeOfDay(startedAt), repCount])}
+        trailing={bestRep && <RepSpeed rep={bestRep} bestKind={null} />}
+        onPress={onSelect}
+      />
+    );
+  }
+  return (
+    <ListRow
+      {...rowProps}
+      title={getSessionTitle(session)}
+      subtitle={joinDetails([
+        !resumeSession && formatTimeOfDay(startedAt),
+        formatCount(session.athleteIds.length, 'athlete'),
+        repCount,
+        sizeClass === 'medium' && session.kind === 'training' && session.exerciseNames.join(', '),
+      ])}
+      trailing={resumeSession && <Badge label="Resume" tone="success" icon="play" />}
+      onPress={resumeSession ?? onSelect}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 66, paddingHorizontal: SPACING.md - 2, borderRadius: RADIUS.control },
+  tile: {
+    width: 46,
+    height: 46,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+});
