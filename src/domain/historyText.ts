@@ -14,7 +14,10 @@ export function formatDayAndTime(timestamp: Timestamp, now: number): string {
 }
 
 /** Returns "Resisted · 8.0 kg · Left"; a synchro load reads "2 × 8.0 kg". */
-export function formatRepConditions(rep: Rep, units: Units): string {
+export function formatRepConditions(
+  rep: Pick<Rep, 'mode' | 'loadKg' | 'bodySide' | 'machineIds'>,
+  units: Units,
+): string {
   const machineCount = rep.machineIds.length;
   const load = units.load.formatValue(rep.loadKg);
   return joinDetails([
