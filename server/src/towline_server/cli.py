@@ -72,6 +72,11 @@ def open_session() -> Iterator[Session]:
         exit_with_error(f"cannot use the database that DATABASE_URL names: {error.orig}")
 
 
+def read_password() -> str:
+    """Return the first line of standard input, without a byte order mark or line ending."""
+    return sys.stdin.readline().removeprefix("\ufeff").rstrip("\r\n")
+
+
 def describe_coach(coach: Coach) -> str:
     return f"{coach.email}\t{'active' if coach.subscription_active else 'inactive'}\t{coach.id}"
 
@@ -112,7 +117,7 @@ def create_coach(
     is_active: Annotated[bool, typer.Option("--active/--inactive", help="Subscription.")] = True,
 ) -> None:
     """Create an account. Without --password-stdin, mail the coach an invitation code."""
-    password = sys.stdin.readline().rstrip("\r\n") if password_stdin else None
+    password = read_password() if password_stdin else None
     try:
         new_coach = NewCoach(email=email, password=password, subscription_active=is_active)
     except ValidationError as error:

@@ -6,6 +6,7 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from pydantic import SecretStr
+from sqlalchemy import Engine
 
 from towline_server.database import SessionFactory
 from towline_server.mail import Mailer
@@ -15,6 +16,8 @@ from towline_server.sync.notifications import ChangeListener
 @dataclass(frozen=True)
 class AppContext:
     jwt_secret: SecretStr
+    engine: Engine
+    snapshot_engine: Engine
     session_factory: SessionFactory
     mailer: Mailer
     change_listener: ChangeListener

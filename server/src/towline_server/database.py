@@ -3,15 +3,16 @@
 import zlib
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import Any
 
+import psycopg
 from alembic import command
 from alembic.config import Config
 from psycopg.conninfo import make_conninfo
-from pydantic_core import to_json
 from sqlalchemy import URL, Connection, Engine, create_engine, exc, func, make_url, select
 from sqlalchemy.orm import Session, sessionmaker
 
-POOL_SIZE = 10
+POOL_SIZE = 8
 
 # Without these, a host that drops packets blocks a connection attempt or a LISTEN for hours.
 CONNECTION_DEFAULTS = {"connect_timeout": "5", "keepalives_idle": "30", "keepalives_interval": "5"}
@@ -41,7 +42,7 @@ def get_conninfo(database_url: str) -> str:
     )
 
 
-def create_database_engine(database_url: str) -> Engine:
+def create_database_engine(database_url: str, **options: Any) -> Engine:
     return create_engine(
         parse_database_url(database_url),
         pool_size=POOL_SIZE,
@@ -50,7 +51,24 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         # Keeps athlete names and password hashes out of logged exceptions.
         hide_parameters=True,
-        json_serializer=to_json,
+        **options,
+    )
+
+
+class BinaryCursor(psycopg.Cursor[Any]):
+    """Receives results in binary. The default text format sends a blob as hexadecimal."""
+
+    def __init__(self, *arguments: Any, **options: Any) -> None:
+        super().__init__(*arguments, **options)
+        self.format = psycopg.pq.Format.BINARY
+
+
+def create_snapshot_engine(database_url: str) -> Engine:
+    """Return the engine for pulls: each transaction reads all tables from one snapshot."""
+    return create_database_engine(
+        database_url,
+        isolation_level="REPEATABLE READ",
+        connect_args={"cursor_factory": BinaryCursor},
     )
 
 

@@ -19,6 +19,6 @@ class HealthResponse(ApiModel):
 @router.get("/health", operation_id="getHealth", responses=document_errors())
 def get_health(context: Context) -> HealthResponse:
     """Answer 200 if PostgreSQL answers."""
-    with context.session_factory.begin() as session:
-        session.execute(select(1))
+    with context.engine.begin() as connection:
+        connection.execute(select(1))
     return HealthResponse(status="ok")

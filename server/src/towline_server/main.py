@@ -8,12 +8,16 @@ from fastapi import FastAPI
 
 from towline_server.account.router import router as account_router
 from towline_server.auth.router import router as auth_router
-from towline_server.body_limit import BodyLimitMiddleware
 from towline_server.context import AppContext
-from towline_server.database import create_database_engine, create_session_factory
+from towline_server.database import (
+    create_database_engine,
+    create_session_factory,
+    create_snapshot_engine,
+)
 from towline_server.errors import add_error_handlers
 from towline_server.health import router as health_router
 from towline_server.mail import Mailer, SmtpMailer
+from towline_server.middleware import BodyLimitMiddleware, NoStoreMiddleware
 from towline_server.scheduler import run_scheduler
 from towline_server.settings import Settings
 from towline_server.subscription.router import router as subscription_router
@@ -26,6 +30,8 @@ async def open_context(settings: Settings, mailer: Mailer | None) -> AsyncIterat
     engine = create_database_engine(settings.database_url)
     context = AppContext(
         jwt_secret=settings.jwt_secret,
+        engine=engine,
+        snapshot_engine=create_snapshot_engine(settings.database_url),
         session_factory=create_session_factory(engine),
         mailer=mailer or SmtpMailer(settings),
         change_listener=ChangeListener(settings.database_url),
@@ -33,7 +39,8 @@ async def open_context(settings: Settings, mailer: Mailer | None) -> AsyncIterat
     with run_scheduler(context.session_factory):
         async with context.change_listener.run_in_background():
             yield context
-    engine.dispose()
+    context.engine.dispose()
+    context.snapshot_engine.dispose()
 
 
 def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -> FastAPI:
@@ -53,6 +60,7 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
         redoc_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     add_error_handlers(app)
     for router in (sync_router, auth_router, subscription_router, account_router, health_router):
         app.include_router(router)

@@ -22,7 +22,7 @@ class ApiModel(BaseModel):
 
 
 def parse_timestamp(value: object) -> datetime:
-    """Return `value` truncated to milliseconds, the precision at which tablets compare it."""
+    """Return `value` in UTC, truncated to milliseconds, the precision of a tablet."""
     message = "expected an ISO 8601 timestamp with a UTC offset"
     try:
         timestamp = datetime.fromisoformat(value) if isinstance(value, str) else value
@@ -32,6 +32,7 @@ def parse_timestamp(value: object) -> datetime:
         raise ValueError(message)
     if not MIN_TIMESTAMP <= timestamp < MAX_TIMESTAMP:
         raise ValueError(f"expected a year from {MIN_TIMESTAMP.year} to {MAX_TIMESTAMP.year - 1}")
+    timestamp = timestamp.astimezone(UTC)
     return timestamp.replace(microsecond=timestamp.microsecond // 1000 * 1000)
 
 

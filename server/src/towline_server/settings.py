@@ -1,5 +1,6 @@
 """Configuration, read from environment variables."""
 
+from email.utils import formataddr, parseaddr
 from typing import Annotated
 
 from pydantic import AnyUrl, Field, SecretStr, UrlConstraints, field_validator
@@ -29,6 +30,14 @@ class MailSettings(BaseSettings):
 
     smtp_url: SmtpUrl | None = Field(default=None, repr=False)
     mail_from: str = "Towline <no-reply@localhost>"
+
+    @field_validator("mail_from")
+    @classmethod
+    def validate_mail_from(cls, mail_from: str) -> str:
+        name, address = parseaddr(mail_from)
+        if "@" not in address:
+            raise ValueError("expected address@host or Name <address@host>")
+        return formataddr((name, address))
 
 
 class Settings(DatabaseSettings, MailSettings):

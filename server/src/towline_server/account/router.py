@@ -19,5 +19,6 @@ router = APIRouter(prefix="/account", tags=["account"])
 def delete_account_data(claims: Claims, context: Context, tasks: BackgroundTasks) -> None:
     """Increment `dataEpoch` and purge the coach's records. The account remains."""
     with context.session_factory.begin() as session:
-        request_purge(session, load_coach(session, claims, for_update=True))
+        coach = load_coach(session.connection(), claims)
+        request_purge(session, coach.id)
     tasks.add_task(purge_coach_data, context.session_factory, claims.coach_id)

@@ -28,8 +28,9 @@ def insert_coach(session: Session, new_coach: NewCoach) -> Coach | None:
     )
 
 
-def request_purge(session: Session, coach: Coach) -> None:
-    """Start a new data epoch and suspend sync. The caller holds the lock on `coach`."""
+def request_purge(session: Session, coach_id: UUID) -> None:
+    """Start a new data epoch and suspend sync."""
+    coach = session.get_one(Coach, coach_id, with_for_update=True)
     coach.data_epoch += 1
     set_purge_pending(session, coach, is_pending=True)
 

@@ -12,7 +12,7 @@ from towline_server.auth.schemas import (
     PasswordResetRequest,
     TokenResponse,
 )
-from towline_server.auth.tokens import create_token, load_coach
+from towline_server.auth.tokens import TokenClaims, create_token, load_coach
 from towline_server.context import Context
 from towline_server.errors import ErrorCode, document_errors
 from towline_server.mail import send_mail_or_log_error
@@ -30,7 +30,7 @@ FORM_ERRORS = (ErrorCode.REQUEST_TOO_LARGE, ErrorCode.INVALID_REQUEST, ErrorCode
 def log_in(body: LoginRequest, auth: Auth, context: Context) -> LoginResponse:
     coach = auth.authenticate_coach(body)
     return LoginResponse(
-        token=create_token(coach, context.jwt_secret),
+        token=create_token(TokenClaims(coach.id, coach.token_version), context.jwt_secret),
         coach=CoachResponse(
             id=coach.id,
             email=coach.email,
@@ -45,8 +45,9 @@ def log_in(body: LoginRequest, auth: Auth, context: Context) -> LoginResponse:
     "/refresh", operation_id="refreshToken", responses=document_errors(ErrorCode.INVALID_TOKEN)
 )
 def refresh_token(claims: Claims, context: Context) -> TokenResponse:
-    with context.session_factory.begin() as session:
-        return TokenResponse(token=create_token(load_coach(session, claims), context.jwt_secret))
+    with context.engine.begin() as connection:
+        load_coach(connection, claims)
+    return TokenResponse(token=create_token(claims, context.jwt_secret))
 
 
 @router.post(

@@ -2,11 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy.orm import Session
+from sqlalchemy import Connection, bindparam, select
 
 from towline_server.errors import ApiError, ErrorCode
 from towline_server.models import Coach
@@ -22,6 +23,21 @@ class TokenClaims:
     token_version: int
 
 
+class CoachState(NamedTuple):
+    """What a request needs of its coach. A plain row loads faster than an ORM object."""
+
+    id: UUID
+    token_version: int
+    subscription_active: bool
+    revision: int
+    data_epoch: int
+    purge_pending: bool
+
+
+SELECT_COACH = select(*Coach.__table__.c[CoachState._fields]).filter_by(id=bindparam("coach_id"))
+SELECT_COACH_FOR_UPDATE = SELECT_COACH.with_for_update()
+
+
 class InvalidTokenError(ApiError):
     def __init__(self) -> None:
         super().__init__(
@@ -31,33 +47,36 @@ class InvalidTokenError(ApiError):
         )
 
 
-def create_token(coach: Coach, jwt_secret: SecretStr) -> str:
-    claims = {
-        "sub": str(coach.id),
-        "ver": coach.token_version,
+def create_token(claims: TokenClaims, jwt_secret: SecretStr) -> str:
+    payload = {
+        "sub": str(claims.coach_id),
+        "ver": claims.token_version,
         "aud": AUDIENCE,
         "exp": datetime.now(UTC) + TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, jwt_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, jwt_secret.get_secret_value(), ALGORITHM)
 
 
 def decode_token(token: str, jwt_secret: SecretStr) -> TokenClaims:
     try:
-        claims = jwt.decode(
+        payload = jwt.decode(
             token,
             jwt_secret.get_secret_value(),
             algorithms=[ALGORITHM],
             audience=AUDIENCE,
             options={"require": ["sub", "ver", "aud", "exp"]},
         )
-        return TokenClaims(coach_id=UUID(claims["sub"]), token_version=claims["ver"])
+        return TokenClaims(coach_id=UUID(payload["sub"]), token_version=payload["ver"])
     except (jwt.InvalidTokenError, ValueError):
         raise InvalidTokenError from None
 
 
-def load_coach(session: Session, claims: TokenClaims, *, for_update: bool = False) -> Coach:
+def load_coach(
+    connection: Connection, claims: TokenClaims, *, for_update: bool = False
+) -> CoachState:
     """Return the coach that `claims` names, unless the token has been revoked."""
-    coach = session.get(Coach, claims.coach_id, with_for_update=for_update)
-    if coach is None or coach.token_version != claims.token_version:
+    query = SELECT_COACH_FOR_UPDATE if for_update else SELECT_COACH
+    row = connection.execute(query, {"coach_id": claims.coach_id}).first()
+    if row is None or row.token_version != claims.token_version:
         raise InvalidTokenError
-    return coach
+    return CoachState(*row)

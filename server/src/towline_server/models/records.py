@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index, func
+from sqlalchemy import BigInteger, Index, func, text
 from sqlalchemy.dialects.postgresql import JSON
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
@@ -21,7 +21,9 @@ class RevisionedRow(Base):
     @declared_attr.directive
     @classmethod
     def __table_args__(cls) -> tuple[Index]:
-        return (Index(None, "coach_id", "revision"),)
+        # The predicate holds for every row. It stops the planner from using this index for a lookup
+        # by id, which would then read all of the coach's rows.
+        return (Index(None, "coach_id", "revision", postgresql_where=text("revision IS NOT NULL")),)
 
 
 class Tombstone(RevisionedRow):

@@ -17,6 +17,6 @@ router = APIRouter(tags=["subscription"])
     responses=document_errors(ErrorCode.INVALID_TOKEN),
 )
 def get_subscription(claims: Claims, context: Context) -> SubscriptionResponse:
-    with context.session_factory.begin() as session:
-        coach = load_coach(session, claims)
+    with context.engine.begin() as connection:
+        coach = load_coach(connection, claims)
     return SubscriptionResponse(active=coach.subscription_active, checked_at=datetime.now(UTC))

@@ -61,5 +61,5 @@ async def send_cursors(websocket: WebSocket, token: str, context: AppContext) ->
 
 def read_cursor(token: str, context: AppContext) -> int:
     # The token is checked on every read: it can expire or be revoked while the socket is open.
-    with context.session_factory.begin() as session:
-        return load_coach(session, decode_token(token, context.jwt_secret)).revision
+    with context.engine.begin() as connection:
+        return load_coach(connection, decode_token(token, context.jwt_secret)).revision

@@ -1,69 +1,94 @@
-"""The SQL of a pull: the next page of a coach's changes, in revision order."""
+"""The SQL of a pull: the next page of a coach's changes."""
 
-from uuid import UUID
+from typing import Any
 
-from sqlalchemy import Connection, Executable, bindparam, func, literal_column, select, union_all
+from pydantic.alias_generators import to_camel
+from sqlalchemy import Column, Connection, DateTime, Table, Uuid
 
-from towline_server.sync.changes import Change, Deletion
-from towline_server.sync.rows import CHANGE_ENVELOPE_BYTES, convert_row_to_upsert
-from towline_server.sync.tables import RECORD_TABLES, TOMBSTONES
+from towline_server.auth.tokens import CoachState
+from towline_server.sync.tables import RECORD_TABLES, get_payload_columns
 
 MAX_PAGE_BYTES = 512 * 1024
-MAX_PAGE_CHANGES = 500
+# A range of revisions bounds the rows that a page reads under any query plan. A LIMIT does not.
+MAX_PAGE_REVISIONS = 500
+# The JSON around a payload: entity, entityId and op.
+CHANGE_ENVELOPE_BYTES = 100
+
+MATCH_RANGE = "coach_id = %(coach_id)s AND revision > %(since)s AND revision <= %(until)s"
+
+Json = dict[str, Any]
 
 
-def build_page_bounds_query() -> Executable:
-    """Select the page's last revision in each table: (entity, revision), or null for tombstones."""
-    sources = [(table, f"'{entity}'", "size_bytes") for entity, table in RECORD_TABLES.items()]
-    sources.append((TOMBSTONES, "NULL", str(CHANGE_ENVELOPE_BYTES)))
-    candidates = (
-        union_all(
-            *(
-                select(
-                    literal_column(entity).label("entity"),
-                    table.c.revision,
-                    literal_column(size).label("size_bytes"),
-                )
-                .where(
-                    table.c.coach_id == bindparam("coach_id"), table.c.revision > bindparam("since")
-                )
-                .order_by(table.c.revision)
-                .limit(MAX_PAGE_CHANGES)
-                for table, entity, size in sources
-            )
-        )
-        .order_by("revision")
-        .limit(MAX_PAGE_CHANGES)
-        .subquery()
-    )
-    page_bytes = func.sum(candidates.c.size_bytes).over(order_by=candidates.c.revision)
-    totals = select(candidates, page_bytes.label("page_bytes")).subquery()
-    is_first = totals.c.page_bytes == totals.c.size_bytes
-    return (
-        select(totals.c.entity, func.max(totals.c.revision))
-        .where(is_first | (totals.c.page_bytes <= MAX_PAGE_BYTES))
-        .group_by(totals.c.entity)
-    )
+def build_bounds_query() -> str:
+    """Select the page's last revision for each entity. The entity of tombstones is null."""
+    selects = [
+        f"SELECT '{entity}', coach_id, revision, size_bytes FROM {table}"
+        for entity, table in RECORD_TABLES.items()
+    ]
+    selects.append(f"SELECT NULL, coach_id, revision, {CHANGE_ENVELOPE_BYTES} FROM tombstones")
+    # `total = size_bytes` admits a first record that exceeds a page by itself.
+    return f"""
+        SELECT entity, max(revision)
+        FROM (
+            SELECT *, sum(size_bytes) OVER (ORDER BY revision ROWS UNBOUNDED PRECEDING) AS total
+            FROM ({" UNION ALL ".join(selects)}) AS changes (entity, coach_id, revision, size_bytes)
+            WHERE {MATCH_RANGE}
+        ) AS totals
+        WHERE total <= {MAX_PAGE_BYTES} OR total = size_bytes
+        GROUP BY entity
+    """
 
 
-PAGE_BOUNDS_QUERY = build_page_bounds_query()
+def format_column(column: Column[Any]) -> str:
+    """Select `column` with the format and the name that it has in a payload."""
+    value = column.name
+    if isinstance(column.type, DateTime):
+        value = f"""to_char({value} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')"""
+    elif isinstance(column.type, Uuid):
+        value = f"{value}::text"
+    return f'{value} AS "{to_camel(column.name)}"'
 
 
-def read_page(connection: Connection, coach_id: UUID, since: int) -> dict[int, Change]:
-    """Return the changes of the page after `since`, by revision."""
-    changes: dict[int, Change] = {}
-    bounds = connection.execute(PAGE_BOUNDS_QUERY, {"coach_id": coach_id, "since": since}).all()
-    for entity, last_revision in bounds:
-        table = RECORD_TABLES[entity] if entity else TOMBSTONES
-        rows = connection.execute(
-            select(table).where(
-                table.c.coach_id == coach_id, table.c.revision.between(since + 1, last_revision)
-            )
-        )
-        for row in rows:
-            changes[row.revision] = (
-                convert_row_to_upsert(entity, row._asdict())
-                if entity
-                else Deletion(entity=row.entity, entity_id=row.id, op="delete")
-            )
+def build_payloads_query(table: Table) -> str:
+    columns = ", ".join(map(format_column, get_payload_columns(table)))
+    return f"SELECT revision, {columns} FROM {table} WHERE {MATCH_RANGE}"
+
+
+SELECT_BOUNDS = build_bounds_query()
+SELECT_PAYLOADS = {entity: build_payloads_query(table) for entity, table in RECORD_TABLES.items()}
+SELECT_DELETIONS = f"""
+    SELECT revision, entity, id AS "entityId", 'delete' AS op, NULL AS payload
+    FROM tombstones WHERE {MATCH_RANGE}
+"""
+
+
+def fetch_rows_by_revision(connection: Connection, sql: str, parameters: Json) -> dict[int, Json]:
+    result = connection.exec_driver_sql(sql, parameters)
+    _, *names = result.keys()
+    return {revision: dict(zip(names, values, strict=True)) for revision, *values in result.all()}
+
+
+def read_range(connection: Connection, revision_range: Json) -> dict[int, Json]:
+    """Return as many of the first changes in `revision_range` as fit in a page, by revision."""
+    changes: dict[int, Json] = {}
+    for entity, last_revision in connection.exec_driver_sql(SELECT_BOUNDS, revision_range).all():
+        parameters = {**revision_range, "until": last_revision}
+        if entity is None:
+            changes |= fetch_rows_by_revision(connection, SELECT_DELETIONS, parameters)
+        else:
+            payloads = fetch_rows_by_revision(connection, SELECT_PAYLOADS[entity], parameters)
+            changes |= {
+                revision: {"entity": entity, "entityId": row["id"], "op": "upsert", "payload": row}
+                for revision, row in payloads.items()
+            }
     return changes
+
+
+def read_page(connection: Connection, coach: CoachState, since: int) -> dict[int, Json]:
+    """Return the changes of the page after `since`, by revision."""
+    # A range is empty once all its records have been edited or deleted.
+    for start in range(since, coach.revision, MAX_PAGE_REVISIONS):
+        revision_range = {"coach_id": coach.id, "since": start, "until": start + MAX_PAGE_REVISIONS}
+        if changes := read_range(connection, revision_range):
+            return changes
+    return {}

@@ -1,6 +1,7 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect
+import msgspec
+from fastapi import APIRouter, Query, Response, WebSocket, WebSocketDisconnect
 
 from towline_server.auth.dependencies import Claims
 from towline_server.context import Context
@@ -20,21 +21,32 @@ Cursor = Annotated[int, Query(ge=0, le=MAX_CURSOR, description="`cursor` of the 
 @router.post(
     "/push",
     operation_id="pushChanges",
+    response_model=PushResponse,
     responses=document_errors(
         ErrorCode.STALE_DATA_EPOCH, ErrorCode.REQUEST_TOO_LARGE, *SYNC_ERRORS
     ),
 )
-def push_changes(body: PushRequest, claims: Claims, context: Context) -> PushResponse:
+def push_changes(body: PushRequest, claims: Claims, context: Context) -> Response:
     """Store a batch of changes. Each item is validated separately and has one result, in order."""
-    with context.session_factory.begin() as session:
-        return push_items(session, claims, body)
+    with context.engine.begin() as connection:
+        response = push_items(connection, claims, body)
+    # Returning the model would make FastAPI validate it again, in a second thread.
+    return Response(response.model_dump_json(), media_type="application/json")
 
 
-@router.get("/pull", operation_id="pullChanges", responses=document_errors(*SYNC_ERRORS))
-def pull_changes(claims: Claims, context: Context, since: Cursor = 0) -> PullResponse:
+@router.get(
+    "/pull",
+    operation_id="pullChanges",
+    response_model=PullResponse,
+    responses=document_errors(*SYNC_ERRORS),
+)
+def pull_changes(claims: Claims, context: Context, since: Cursor = 0) -> Response:
     """Return about 512 KB of the changes after `since`, oldest first."""
-    with context.session_factory.begin() as session:
-        return pull_page(session, claims, since)
+    with context.snapshot_engine.begin() as connection:
+        page = pull_page(connection, claims, since)
+    # Stored records were validated when they were pushed. msgspec writes their samples as base64
+    # directly into the JSON, several times faster than Pydantic validates and serialises them.
+    return Response(msgspec.json.encode(page), media_type="application/json")
 
 
 @router.websocket("/events")

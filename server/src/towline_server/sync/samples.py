@@ -1,10 +1,9 @@
 """A rep's samples: 8-byte records that the server stores unchanged and transfers as base64."""
 
-import base64
 import math
 from typing import Annotated
 
-from pydantic import AfterValidator, PlainSerializer, WithJsonSchema
+from pydantic import AfterValidator, WithJsonSchema
 
 BYTES_PER_SAMPLE = 8
 MAX_SAMPLE_COUNT = 200_000
@@ -23,16 +22,10 @@ def validate_sample_count(samples: bytes) -> bytes:
     return samples
 
 
-def encode_samples(samples: bytes) -> str:
-    # Pydantic's own encoder uses the URL-safe alphabet.
-    return base64.b64encode(samples).decode("ascii")
-
-
 # The model that has this field decodes it, with `val_json_bytes="base64"`.
 Samples = Annotated[
     bytes,
     AfterValidator(validate_sample_count),
-    PlainSerializer(encode_samples, when_used="json"),
     WithJsonSchema(
         {
             "type": "string",

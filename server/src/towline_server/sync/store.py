@@ -1,29 +1,25 @@
-"""The SQL of a push: a fixed number of statements per entity, whatever the number of items."""
+"""Storage for a push: a fixed number of statements per entity, whatever the number of items."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable, Mapping
+from collections.abc import Iterable, Mapping
+from itertools import accumulate
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    ARRAY,
-    ColumnElement,
-    Table,
-    Uuid,
-    any_,
-    case,
-    delete,
-    literal,
-    select,
-    update,
-)
-from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
+import msgspec
+from pydantic import BaseModel
+from sqlalchemy import Connection, CursorResult
 
-from towline_server.models import Coach
-from towline_server.sync.changes import Entity, RecordKey
-from towline_server.sync.payloads import Payload
-from towline_server.sync.rows import convert_payload_to_row, convert_row_to_upsert
-from towline_server.sync.tables import ATHLETE_CHILD_ENTITIES, RECORD_TABLES, TOMBSTONES
+from towline_server.auth.tokens import CoachState
+from towline_server.sync import statements
+from towline_server.sync.changes import UPSERT_ADAPTER, Entity, RecordKey
+from towline_server.sync.pages import CHANGE_ENVELOPE_BYTES
+from towline_server.sync.payloads import Payload, RepPayload
+from towline_server.sync.samples import calculate_base64_length
+from towline_server.sync.tables import ATHLETE_CHILD_ENTITIES, RECORD_TABLES
+
+# The hook encodes nested models: a profile's points.
+ROW_ENCODER = msgspec.json.Encoder(enc_hook=BaseModel.model_dump)
 
 
 def group_ids_by_entity(keys: Iterable[RecordKey]) -> dict[Entity, list[UUID]]:
@@ -33,88 +29,88 @@ def group_ids_by_entity(keys: Iterable[RecordKey]) -> dict[Entity, list[UUID]]:
     return ids_by_entity
 
 
-def match_any(column: ColumnElement[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
-    # Unlike IN, one array parameter gives the same prepared statement for any number of ids.
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
+def get_samples(payload: Payload) -> bytes:
+    return payload.samples if isinstance(payload, RepPayload) else b""
+
+
+def convert_to_row(payload: Payload) -> dict[str, object]:
+    """Return the payload's fields without the samples, and its approximate size in a pull."""
+    row = {**vars(payload), "samples": None}
+    payload_bytes = len(ROW_ENCODER.encode(row)) + calculate_base64_length(
+        len(get_samples(payload))
+    )
+    return {**row, "size_bytes": CHANGE_ENVELOPE_BYTES + payload_bytes}
 
 
 class RecordStore:
     """Reads and writes the records of one coach, whose row the caller has locked."""
 
-    def __init__(self, session: Session, coach: Coach) -> None:
-        self._connection = session.connection()
+    def __init__(self, connection: Connection, coach: CoachState) -> None:
+        self._connection = connection
         self._coach = coach
+        self._revision = coach.revision
 
     def find_tombstones(self, keys: Iterable[RecordKey]) -> set[RecordKey]:
-        rows = self._connection.execute(
-            select(TOMBSTONES.c.entity, TOMBSTONES.c.id).where(
-                self._match_rows(TOMBSTONES, (key.id for key in keys))
-            )
-        )
+        rows = self._execute_sql(statements.SELECT_TOMBSTONES, ids=[key.id for key in keys])
         return {RecordKey(row.entity, row.id) for row in rows}
 
     def load_payloads_without_samples(self, keys: Iterable[RecordKey]) -> dict[RecordKey, Payload]:
         payloads: dict[RecordKey, Payload] = {}
         for entity, ids in group_ids_by_entity(keys).items():
-            table = RECORD_TABLES[entity]
-            columns = [column for column in table.c if column.name != "samples"]
-            rows = self._connection.execute(select(*columns).where(self._match_rows(table, ids)))
-            for row in rows.mappings():
-                upsert = convert_row_to_upsert(entity, {**row, "samples": b""})
+            sql = statements.build_select_without_samples(RECORD_TABLES[entity])
+            for row in self._execute_sql(sql, ids=ids).mappings():
+                payload = {**row, "samples": b""}
+                upsert = UPSERT_ADAPTER.validate_python(
+                    {"entity": entity, "entity_id": row["id"], "op": "upsert", "payload": payload}
+                )
                 payloads[upsert.key] = upsert.payload
         return payloads
 
     def upsert_records(self, payloads: Mapping[RecordKey, Payload]) -> None:
-        rows_by_entity = defaultdict(list)
-        for key, payload in payloads.items():
-            row = convert_payload_to_row(payload)
-            row.update(coach_id=self._coach.id, revision=self._allocate_revision())
-            rows_by_entity[key.entity].append(row)
-        for entity, rows in rows_by_entity.items():
-            table = RECORD_TABLES[entity]
-            statement = insert(table)
-            self._connection.execute(
-                statement.on_conflict_do_update(
-                    constraint=table.primary_key, set_=statement.excluded
-                ).returning(table.c.id),
-                rows,
+        for entity, ids in group_ids_by_entity(payloads).items():
+            batch = [payloads[RecordKey(entity, record_id)] for record_id in ids]
+            rows = [
+                {**convert_to_row(payload), "coach_id": self._coach.id, "revision": revision}
+                for revision, payload in enumerate(batch, start=self._revision + 1)
+            ]
+            samples = [get_samples(payload) for payload in batch]
+            self._execute_sql(
+                statements.build_upsert(RECORD_TABLES[entity]),
+                rows=ROW_ENCODER.encode(rows).decode(),
+                samples=b"".join(samples),
+                starts=list(accumulate(map(len, samples), initial=1)),
+                lengths=list(map(len, samples)),
             )
+            self._revision += len(ids)
 
     def renew_revisions(self, keys: Iterable[RecordKey]) -> None:
         """Move records past every tablet's cursor, without changing their content."""
         for entity, ids in group_ids_by_entity(keys).items():
-            table = RECORD_TABLES[entity]
-            revisions = {record_id: self._allocate_revision() for record_id in ids}
-            self._connection.execute(
-                update(table)
-                .where(self._match_rows(table, ids))
-                .values(revision=case(revisions, value=table.c.id))
-            )
+            self._execute_sql(statements.build_revision_update(RECORD_TABLES[entity]), ids=ids)
+            self._revision += len(ids)
 
-    def find_athlete_children(self, athlete_ids: Collection[UUID]) -> list[RecordKey]:
-        keys: list[RecordKey] = []
-        for entity in ATHLETE_CHILD_ENTITIES:
-            table = RECORD_TABLES[entity]
-            record_ids = self._connection.scalars(
-                select(table.c.id).where(
-                    table.c.coach_id == self._coach.id, match_any(table.c.athlete_id, athlete_ids)
-                )
-            )
-            keys.extend(RecordKey(entity, record_id) for record_id in record_ids)
-        return keys
+    def delete_records(self, keys: Iterable[RecordKey]) -> None:
+        """Replace the records with tombstones, and then the children of the athletes among them."""
+        ids_by_entity = group_ids_by_entity(keys)
+        for entity, ids in ids_by_entity.items():
+            self._execute_sql(statements.build_delete(RECORD_TABLES[entity]), ids=ids)
+            self._insert_tombstones(entity, ids)
+        if athlete_ids := ids_by_entity.get("athlete"):
+            for entity in ATHLETE_CHILD_ENTITIES:
+                sql = statements.build_delete_by_athlete(RECORD_TABLES[entity])
+                if child_ids := list(self._execute_sql(sql, ids=athlete_ids).scalars()):
+                    self._insert_tombstones(entity, child_ids)
 
-    def replace_with_tombstones(self, keys: Collection[RecordKey]) -> None:
-        for entity, ids in group_ids_by_entity(keys).items():
-            table = RECORD_TABLES[entity]
-            self._connection.execute(delete(table).where(self._match_rows(table, ids)))
-            self._connection.execute(
-                insert(TOMBSTONES).values(coach_id=self._coach.id, entity=entity),
-                [{"id": record_id, "revision": self._allocate_revision()} for record_id in ids],
-            )
+    def publish_revision(self) -> None:
+        """Save the coach's revision and notify their tablets, if anything was written."""
+        if self._revision != self._coach.revision:
+            self._execute_sql(statements.PUBLISH_REVISION)
 
-    def _match_rows(self, table: Table, ids: Iterable[UUID]) -> ColumnElement[bool]:
-        return (table.c.coach_id == self._coach.id) & match_any(table.c.id, ids)
+    def _insert_tombstones(self, entity: Entity, ids: list[UUID]) -> None:
+        self._execute_sql(statements.INSERT_TOMBSTONES, entity=entity, ids=ids)
+        self._revision += len(ids)
 
-    def _allocate_revision(self) -> int:
-        self._coach.revision += 1
-        return self._coach.revision
+    def _execute_sql(self, sql: str, **parameters: object) -> CursorResult[*tuple[Any, ...]]:
+        return self._connection.exec_driver_sql(
+            sql, {"coach_id": self._coach.id, "revision": self._revision, **parameters}
+        )

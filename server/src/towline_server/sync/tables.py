@@ -1,6 +1,8 @@
 """The table of each entity. Sync uses SQLAlchemy Core, because it handles rows in bulk."""
 
-from sqlalchemy import Table
+from typing import Any
+
+from sqlalchemy import Column, Table
 
 from towline_server.models import Base
 from towline_server.sync.changes import Entity
@@ -19,3 +21,10 @@ RECORD_TABLES: dict[Entity, Table] = {
 TOMBSTONES = Base.metadata.tables["tombstones"]
 
 ATHLETE_CHILD_ENTITIES: tuple[Entity, ...] = ("target", "rep", "profile")
+
+
+def get_payload_columns(table: Table) -> list[Column[Any]]:
+    """Return the columns that hold a payload. They are named like its fields."""
+    return [
+        column for column in table.c if column.name not in {"coach_id", "revision", "size_bytes"}
+    ]

@@ -16,7 +16,12 @@ def create_revisioned_table(table_name: str, *columns: SchemaItem) -> None:
         sa.Column("revision", sa.BigInteger, nullable=False),
         *columns,
     )
-    op.create_index(f"ix_{table_name}_coach_id_revision", table_name, ["coach_id", "revision"])
+    op.create_index(
+        f"ix_{table_name}_coach_id_revision",
+        table_name,
+        ["coach_id", "revision"],
+        postgresql_where=sa.text("revision IS NOT NULL"),
+    )
 
 
 def create_record_table(table_name: str, *columns: SchemaItem) -> None:

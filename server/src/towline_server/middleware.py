@@ -1,6 +1,6 @@
-"""The request size limit. Starlette's own answers in plain text, not with `{code, detail}`."""
+"""Policies that apply to every HTTP request."""
 
-from starlette.datastructures import Headers
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from towline_server.errors import ApiError, ErrorCode
@@ -16,6 +16,8 @@ def check_body_size(byte_count: int) -> None:
 
 
 class BodyLimitMiddleware:
+    """Starlette's own limit answers in plain text, not with `{code, detail}`."""
+
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
 
@@ -32,3 +34,18 @@ class BodyLimitMiddleware:
             return message
 
         await self.app(scope, receive_within_limit if scope["type"] == "http" else receive, send)
+
+
+class NoStoreMiddleware:
+    """iOS caches responses by default: it would repeat a stale pull and retain deleted data."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_header(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).append("Cache-Control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_with_header)
