@@ -10,8 +10,8 @@ export type LoadCondition = Pick<Rep, 'athleteId' | 'exerciseId' | 'mode' | 'loa
 export interface RepHistory {
   /** The session's reps of one exercise. */
   sessionReps: readonly Rep[];
-  /** Best reps of the same exercise from other sessions. */
-  priorBests: readonly Rep[];
+  /** Its best reps from other sessions. While null, no all-time best is claimed. */
+  priorBests: readonly Rep[] | null;
 }
 
 export interface RankingEntry {
@@ -79,7 +79,7 @@ function calculateScore(value: number, metric: RankingMetric): number {
 /** Ranks each athlete's best rep. Athletes without a value for `metric` are left out. */
 export function rankAthletes(history: RepHistory, metric: RankingMetric): RankingEntry[] {
   const { sessionReps, priorBests } = history;
-  const priorBestByAthleteId = new Map(priorBests.map((rep) => [rep.athleteId, rep]));
+  const priorBestByAthleteId = new Map(priorBests?.map((rep) => [rep.athleteId, rep]));
   const results = listValidReps(sessionReps).flatMap((rep) => {
     const value = getMetricValue(rep, metric, priorBestByAthleteId.get(rep.athleteId));
     return value === null ? [] : { rep, value, score: calculateScore(value, metric) };
@@ -88,7 +88,7 @@ export function rankAthletes(history: RepHistory, metric: RankingMetric): Rankin
   const bestResults = uniqBy(results, ({ rep }) => rep.athleteId);
   const leaderScore = bestResults[0]?.score ?? 0;
   const sessionBest = findFastestRep(sessionReps);
-  const allReps = [...priorBests, ...sessionReps];
+  const allReps = priorBests ? [...priorBests, ...sessionReps] : [];
   return bestResults.map(({ rep, value, score }) => ({
     rep,
     value,
@@ -102,13 +102,13 @@ export function rankAthletes(history: RepHistory, metric: RankingMetric): Rankin
 /** Compares `rep` with the other sessions' bests and with the session's earlier reps. */
 export function assessRep(rep: Rep, { sessionReps, priorBests }: RepHistory): RepAssessment {
   const earlierReps = sessionReps.filter(({ recordedAt }) => recordedAt < rep.recordedAt);
-  const previousReps = [...priorBests, ...earlierReps];
+  const previousReps = priorBests ? [...priorBests, ...earlierReps] : [];
   const previousBest = findAthleteBest(previousReps, rep.athleteId);
   const previousBestAtLoad = findBestAtLoad(previousReps, rep);
   const isFasterThan = (other?: Rep): boolean => !!other && rep.peakSpeedMs > other.peakSpeedMs;
 
   function getRecord(): RepAssessment['record'] {
-    if (rep.status !== 'valid') return null;
+    if (rep.status !== 'valid' || !priorBests) return null;
     if (!previousBest || isFasterThan(previousBest)) return 'allTimeBest';
     if (isFasterThan(previousBestAtLoad)) return 'bestAtLoad';
     return isFasterThan(findFastestRep(earlierReps)) ? 'sessionBest' : null;

@@ -1,0 +1,101 @@
+import { compact } from 'es-toolkit';
+import { z } from 'zod';
+import type { Mode } from './entities';
+import { createGainUnit } from './exerciseForm';
+import { FIELD_LIMITS, type NumberRange } from './fieldLimits';
+import { createNumberSchema, formatFieldNumber, type NumberFieldRules } from './fieldSchemas';
+import type { VariableCurve } from './load';
+import { formatShortLoad } from './loadText';
+import type { MachineSummary } from './machine';
+import { intersectLimits } from './machineLimits';
+import { requiresSpeedLimit } from './machineSettings';
+import type { Units } from './units';
+
+type FieldName = 'loadKg' | 'speedLimitMs' | keyof VariableCurve;
+
+interface LoadField extends NumberFieldRules {
+  name: FieldName;
+  label: string;
+  hint?: string;
+  /** The current value, in SI units. */
+  value: number | null;
+}
+
+interface LoadSettings {
+  mode: Mode;
+  loadKg: number | null;
+  loadRange: NumberRange | null;
+  speedLimitMs: number | null;
+  variableCurve: VariableCurve | null;
+  machines: Pick<MachineSummary, 'limits'>[];
+}
+
+/** Returns the values that a coach can type during a session in `settings.mode`. */
+export function listLoadFields(settings: LoadSettings, units: Units): LoadField[] {
+  const { mode, loadRange, variableCurve, machines } = settings;
+  const limits = intersectLimits(compact(machines.map((machine) => machine.limits)));
+  return compact<LoadField | false>([
+    {
+      name: 'loadKg',
+      label: machines.length > 1 ? 'Load on each machine' : 'Load',
+      hint: loadRange
+        ? `This machine takes ${formatShortLoad(loadRange.min, units)} to ${formatShortLoad(loadRange.max, units)}.`
+        : undefined,
+      value: settings.loadKg,
+      unit: units.load,
+      range: FIELD_LIMITS.targetLoadKg,
+    },
+    requiresSpeedLimit(mode) && {
+      name: 'speedLimitMs',
+      label: 'Speed limit',
+      hint: 'The line never moves faster than this.',
+      value: settings.speedLimitMs,
+      unit: units.speed,
+      range: { ...FIELD_LIMITS.maxSpeedMs, ...(limits && { max: limits.maxSpeedMs }) },
+    },
+    mode === 'variable' && {
+      name: 'thresholdSpeedMs',
+      label: 'Threshold speed',
+      hint: 'The speed at which the load above applies.',
+      value: variableCurve?.thresholdSpeedMs ?? null,
+      unit: units.speed,
+      range: FIELD_LIMITS.thresholdSpeedMs,
+    },
+    mode === 'variable' && {
+      name: 'gainKgPerMps',
+      label: 'Load change',
+      hint: 'A negative number lightens the load as speed rises.',
+      value: variableCurve?.gainKgPerMps ?? null,
+      unit: createGainUnit(units),
+      range: FIELD_LIMITS.variableGainKgPerMps,
+    },
+  ]);
+}
+
+function mapFields<T>(
+  fields: LoadField[],
+  mapField: (field?: LoadField) => T,
+): Record<FieldName, T> {
+  const mapName = (name: FieldName): T => mapField(fields.find((field) => field.name === name));
+  return {
+    loadKg: mapName('loadKg'),
+    speedLimitMs: mapName('speedLimitMs'),
+    thresholdSpeedMs: mapName('thresholdSpeedMs'),
+    gainKgPerMps: mapName('gainKgPerMps'),
+  };
+}
+
+export function createLoadFormValues(fields: LoadField[]): Record<FieldName, string> {
+  return mapFields(fields, (field) => formatFieldNumber(field?.value ?? null, field?.unit));
+}
+
+/** Every one of `fields` is required; the other values parse to null. */
+export function createLoadFormSchema(
+  fields: LoadField[],
+): z.ZodType<Record<FieldName, number | null>, Record<FieldName, string>> {
+  return z.object(
+    mapFields<z.ZodType<number | null, string>>(fields, (field) =>
+      field ? createNumberSchema(field) : z.string().transform(() => null),
+    ),
+  );
+}

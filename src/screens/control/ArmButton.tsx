@@ -1,0 +1,68 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { Button, type ButtonProps } from '@/components/Button';
+import { useAppServices } from '@/contexts/AppServicesContext';
+import { getFirstName } from '@/domain/text';
+import type { LaneState } from '@/services/training/sessionState';
+import { STATUS_BADGES } from './laneText';
+import { useTrainingSession } from './SessionContext';
+
+/** Keeps the second tap of a double tap on "Armed" from arming the lane again. */
+const REARM_DELAY_MILLIS = 600;
+
+interface ArmButtonProps extends Pick<ButtonProps, 'style' | 'isLarge'> {
+  lane: LaneState;
+}
+
+/** Arms `lane`, and disarms it while it is armed. */
+export function ArmButton({ lane, ...buttonProps }: ArmButtonProps): ReactNode {
+  const { clock, device } = useAppServices();
+  const session = useTrainingSession();
+  const [isRearmDelayed, setIsRearmDelayed] = useState(false);
+  const { status, athlete } = lane;
+
+  useEffect(() => {
+    if (!isRearmDelayed) return undefined;
+    return clock.setTimeout(() => setIsRearmDelayed(false), REARM_DELAY_MILLIS);
+  }, [clock, isRearmDelayed]);
+
+  function armLane(): void {
+    session.armLane(lane.id);
+    device.playHaptic('impact');
+  }
+
+  function disarmLane(): void {
+    session.disarmLane(lane.id);
+    device.playHaptic('warning');
+    setIsRearmDelayed(true);
+  }
+
+  // The keys differ so that a press which began on "Armed" cannot end on Arm when the rep finishes.
+  if (status === 'armed' || status === 'recording') {
+    return (
+      <Button
+        key="disarm"
+        label="Armed"
+        accessibilityHint="Disarms this machine"
+        icon="flash"
+        variant={status === 'armed' ? 'secondary' : 'neutral'}
+        onPress={disarmLane}
+        {...buttonProps}
+      />
+    );
+  }
+  const isBusy = status === 'arming' || status === 'stopping';
+  const armLabel = athlete ? `Arm for ${getFirstName(athlete.name)}` : 'Arm';
+  const label = isBusy ? STATUS_BADGES[status].label : armLabel;
+  return (
+    <Button
+      key="arm"
+      label={buttonProps.isLarge ? label : 'Arm'}
+      aria-label={label}
+      icon="flash"
+      isBusy={isBusy}
+      disabled={!lane.canArm || isRearmDelayed}
+      onPress={armLane}
+      {...buttonProps}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type { IconName } from '@/components/Icon';
+import type { Tone } from '@/constants/colors';
+import type { ControlStatus } from '@/domain/controlStatus';
+import { formatMachineName } from '@/domain/machine';
+import type { LaneState } from '@/services/training/sessionState';
+
+export interface BadgeContent {
+  label: string;
+  tone: Tone;
+  icon?: IconName;
+}
+
+export const STATUS_BADGES: Record<ControlStatus, BadgeContent> = {
+  disconnected: { label: 'Not connected', tone: 'warning', icon: 'bluetooth' },
+  connecting: { label: 'Connecting…', tone: 'neutral', icon: 'bluetooth' },
+  idle: { label: 'Not armed', tone: 'neutral' },
+  arming: { label: 'Arming…', tone: 'primary', icon: 'flash-outline' },
+  armed: { label: 'Armed', tone: 'primary', icon: 'flash' },
+  recording: { label: 'Recording', tone: 'success', icon: 'radio-button-on' },
+  stopping: { label: 'Stopping…', tone: 'danger', icon: 'stop' },
+  reconnecting: { label: 'No connection', tone: 'warning', icon: 'bluetooth' },
+};
+
+/** Returns "A · Lane 1", "Synchro A + B" or "No machine". */
+export function formatLaneName({ machines }: Pick<LaneState, 'machines'>): string {
+  if (machines.length > 1) return `Synchro ${machines.map(({ label }) => label).join(' + ')}`;
+  return machines[0] ? formatMachineName(machines[0]) : 'No machine';
+}

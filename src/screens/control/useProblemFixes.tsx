@@ -1,0 +1,74 @@
+import { type ReactNode, useState } from 'react';
+import type { BannerProps } from '@/components/Banner';
+import type { ArmProblem } from '@/domain/armProblem';
+import type { Athlete, Exercise } from '@/domain/entities';
+import { AthleteFormSheet } from '@/screens/athletes/AthleteFormSheet';
+import { useOpenProfileBuilder } from '@/screens/athletes/useOpenProfileBuilder';
+import { ExerciseFormSheet } from '@/screens/exercises/ExerciseFormSheet';
+import { MachineSheet } from '@/screens/machines/MachineSheet';
+import { useStackNavigation } from '@/screens/routes';
+
+export type Fixes = NonNullable<BannerProps['actions']>;
+
+interface ProblemSubject {
+  type: ArmProblem['type'];
+  athlete?: Athlete | null;
+  exercise?: Exercise | null;
+}
+
+interface ProblemFixes {
+  listFixes: (subject: ProblemSubject) => Fixes;
+  /** The sheet that a fix has opened, or null. The caller renders it. */
+  fixSheet: ReactNode;
+}
+
+/** Offers the fixes that edit a record or connect a machine, before or during a session. */
+export function useProblemFixes(): ProblemFixes {
+  const navigation = useStackNavigation();
+  const openProfileBuilder = useOpenProfileBuilder();
+  const [fixSheet, setFixSheet] = useState<ReactNode>(null);
+  const onClose = (): void => setFixSheet(null);
+  const offerSheet = (label: string, sheet: ReactNode): Fixes => [
+    { label, onPress: () => setFixSheet(sheet) },
+  ];
+
+  function listAthleteFixes(type: ArmProblem['type'], athlete: Athlete): Fixes {
+    const athleteId = athlete.id;
+    switch (type) {
+      case 'missingBodyMass':
+        return offerSheet(
+          'Add body mass',
+          <AthleteFormSheet isBodyMassRequest athlete={athlete} onClose={onClose} />,
+        );
+      case 'missingProfile':
+      case 'unusableProfile':
+        return [{ label: 'Build profile', onPress: () => openProfileBuilder([athleteId]) }];
+      case 'targetSpeedTooHigh':
+        return [
+          { label: 'Edit target', onPress: () => navigation.navigate('Targets', { athleteId }) },
+        ];
+      default:
+        return [];
+    }
+  }
+
+  function listFixes({ type, athlete, exercise }: ProblemSubject): Fixes {
+    switch (type) {
+      case 'missingMachine':
+      case 'wrongMachineType':
+      case 'missingSynchroMachine':
+        return offerSheet('Find machines', <MachineSheet onClose={onClose} />);
+      case 'missingDistance':
+      case 'invalidExercise':
+        if (!exercise) return [];
+        return offerSheet(
+          'Edit exercise',
+          <ExerciseFormSheet exercise={exercise} onClose={onClose} />,
+        );
+      default:
+        return athlete ? listAthleteFixes(type, athlete) : [];
+    }
+  }
+
+  return { listFixes, fixSheet };
+}

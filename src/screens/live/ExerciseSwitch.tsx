@@ -1,0 +1,84 @@
+import { chunk } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
+import { useSizeClass } from '@/components/theme';
+import { SPACING } from '@/constants/layout';
+import { useSessionState, useTrainingSession } from '@/screens/control/SessionContext';
+import { selectAdjacentId, SwipeSwitch } from '@/screens/control/SwipeSwitch';
+import { isFocusedLaneRecording } from './selectors';
+
+/** The exercises are paged, because a scrolling row would take the swipe that switches them. */
+const PAGE_SIZES = { compact: 1, medium: 5, expanded: 3 };
+
+export function ExerciseSwitch(): ReactNode {
+  const { controls } = useTrainingSession();
+  const sizeClass = useSizeClass();
+  const exercises = useSessionState((state) => state.exercises);
+  const selectedId = useSessionState((state) => state.focusedLane.exercise?.id);
+  const isRecording = useSessionState(isFocusedLaneRecording);
+  const isCompact = sizeClass === 'compact';
+  const pages = chunk(exercises, PAGE_SIZES[sizeClass]);
+  const visibleExercises = pages.find((page) => page.some(({ id }) => id === selectedId)) ?? [];
+  const choice = {
+    ids: exercises.map(({ id }) => id),
+    selectedId,
+    onSelect: (exerciseId: string) => controls.selectExercise(exerciseId),
+  };
+  const renderArrow = (offset: 1 | -1): ReactNode =>
+    pages.length > 1 && (
+      <IconButton
+        icon={offset > 0 ? 'chevron-forward' : 'chevron-back'}
+        label={offset > 0 ? 'Next exercise' : 'Previous exercise'}
+        color="secondaryText"
+        disabled={isRecording}
+        onPress={() => selectAdjacentId(choice, offset)}
+        style={styles.arrow}
+      />
+    );
+
+  return (
+    <SwipeSwitch
+      testID="exercise-swipe"
+      style={[styles.row, isCompact ? styles.title : styles.chips]}
+      {...choice}
+    >
+      {renderArrow(-1)}
+      {visibleExercises.map(({ id, name }) =>
+        isCompact ? (
+          <AppText
+            key={id}
+            role="heading"
+            variant="label"
+            weight="bold"
+            align="center"
+            numberOfLines={2}
+          >
+            {name}
+          </AppText>
+        ) : (
+          <Chip
+            key={id}
+            role="radio"
+            label={name}
+            isSelected={id === selectedId}
+            disabled={isRecording}
+            onPress={() => choice.onSelect(id)}
+            style={styles.chip}
+          />
+        ),
+      )}
+      {renderArrow(1)}
+    </SwipeSwitch>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  title: { justifyContent: 'center', paddingHorizontal: SPACING.sm },
+  chips: { gap: SPACING.sm },
+  chip: { flexShrink: 1 },
+  arrow: { marginHorizontal: -SPACING.sm },
+});

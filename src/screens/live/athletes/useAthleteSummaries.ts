@@ -1,0 +1,33 @@
+import { groupBy } from 'es-toolkit';
+import { useMemo } from 'react';
+import type { Athlete, Rep, Timestamp } from '@/domain/entities';
+import { rankAthletes } from '@/domain/ranking';
+import { useSessionState } from '@/screens/control/SessionContext';
+import { useRepHistory } from '../useRepHistory';
+
+export interface AthleteSummary {
+  athlete: Athlete;
+  /** The latest valid rep of the selected exercise. */
+  latestRep: Rep | undefined;
+  /** When the latest rep of any exercise ended. A discarded rep was an effort too. */
+  restStartedAt: Timestamp | undefined;
+  hasAllTimeBest: boolean;
+}
+
+export function useAthleteSummaries(): AthleteSummary[] {
+  const athletes = useSessionState((state) => state.athletes);
+  const reps = useSessionState((state) => state.reps);
+  const history = useRepHistory();
+  return useMemo(() => {
+    const repsByAthleteId = groupBy(reps, (rep) => rep.athleteId);
+    const validReps = history.sessionReps.filter(({ status }) => status === 'valid');
+    const validRepsByAthleteId = groupBy(validReps, (rep) => rep.athleteId);
+    const records = rankAthletes(history, 'peakSpeed').filter((entry) => entry.isAllTimeBest);
+    return athletes.map((athlete) => ({
+      athlete,
+      latestRep: validRepsByAthleteId[athlete.id]?.at(-1),
+      restStartedAt: repsByAthleteId[athlete.id]?.at(-1)?.recordedAt,
+      hasAllTimeBest: records.some(({ rep }) => rep.athleteId === athlete.id),
+    }));
+  }, [athletes, history, reps]);
+}

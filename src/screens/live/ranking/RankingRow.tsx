@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Column, Row } from '@/components/Flex';
+import { useColors } from '@/components/theme';
+import { ValueText } from '@/components/ValueText';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { MODE_LABELS } from '@/domain/labels';
+import type { RankingEntry, RankingMetric } from '@/domain/ranking';
+import { joinDetails } from '@/domain/text';
+import { useUnits } from '@/hooks/useUnits';
+import { useSessionState } from '@/screens/control/SessionContext';
+import { RECORD_BADGES } from '../recordBadges';
+import { getMetricUnit } from './rankingText';
+
+export function RankingRow({
+  entry,
+  metric,
+}: {
+  entry: RankingEntry;
+  metric: RankingMetric;
+}): ReactNode {
+  const colors = useColors();
+  const units = useUnits();
+  const { rep } = entry;
+  const athlete = useSessionState(({ athletes }) =>
+    athletes.find(({ id }) => id === rep.athleteId),
+  );
+  const isActive = useSessionState(({ focusedLane }) => focusedLane.athlete?.id === rep.athleteId);
+  const exerciseMode = useSessionState(({ focusedLane }) => focusedLane.exercise?.mode);
+  const unit = getMetricUnit(metric, units);
+  return (
+    <Row
+      accessible
+      role="listitem"
+      gap="xs"
+      align="flex-start"
+      style={[styles.row, isActive && { backgroundColor: colors.primaryTint }]}
+    >
+      <AppText isNumeric variant="detail" color="secondaryText" style={styles.rank}>
+        {entry.rank}
+      </AppText>
+      <Column flex={1} gap="xs">
+        <Row gap="xs">
+          <AppText variant="detail" weight="semibold" numberOfLines={1} style={styles.name}>
+            {athlete?.name}
+          </AppText>
+          <ValueText
+            value={unit.formatNumber(entry.value)}
+            unit={unit.symbol}
+            variant="label"
+            unitVariant="caption"
+          />
+        </Row>
+        <View
+          style={[
+            styles.bar,
+            { width: `${entry.leaderRatio * 100}%`, backgroundColor: colors.primaryAccent },
+          ]}
+        />
+        <Row wrap gap="xs" justify="flex-end" style={styles.details}>
+          <AppText variant="caption" color="secondaryText" style={styles.load}>
+            {joinDetails([
+              units.load.formatValue(rep.loadKg),
+              rep.mode !== exerciseMode && MODE_LABELS[rep.mode],
+            ])}
+          </AppText>
+          {entry.isSessionBest && <Badge {...RECORD_BADGES.sessionBest} />}
+          {entry.isAllTimeBest && <Badge {...RECORD_BADGES.allTimeBest} />}
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { padding: SPACING.sm, borderRadius: RADIUS.control },
+  rank: { minWidth: 18, flexShrink: 0 },
+  name: { flex: 1 },
+  bar: { height: 4, borderRadius: RADIUS.round },
+  details: { minHeight: 22 },
+  load: { flexGrow: 1 },
+});

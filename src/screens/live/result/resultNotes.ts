@@ -1,0 +1,52 @@
+import { compact } from 'es-toolkit';
+import type { ProfileFit, Rep } from '@/domain/entities';
+import { MODE_LABELS } from '@/domain/labels';
+import { calculateProfileDeviation, formatProfileDeviation } from '@/domain/profileDeviation';
+import { isTargetReached, type RepAssessment } from '@/domain/ranking';
+import { joinDetails } from '@/domain/text';
+import type { Units } from '@/domain/units';
+
+export interface NoteSubject {
+  /** Undefined before the rep has finished. */
+  rep: Rep | undefined;
+  assessment: RepAssessment;
+  targetSpeedMs: number | null;
+  profile: ProfileFit | undefined;
+}
+
+/** Returns "0.22 m/s on previous best" for a rep that set a personal record, otherwise null. */
+export function formatImprovement(
+  { rep, assessment }: NoteSubject,
+  { speed }: Units,
+): string | null {
+  const { record, previousBest, previousBestAtLoad } = assessment;
+  if (!rep || (record !== 'allTimeBest' && record !== 'bestAtLoad')) return null;
+  const beatenRep = record === 'allTimeBest' ? previousBest : previousBestAtLoad;
+  if (!beatenRep) return null;
+  return `${speed.formatValue(rep.peakSpeedMs - beatenRep.peakSpeedMs)} on previous best`;
+}
+
+function formatBest({ peakSpeedMs, mode, loadKg }: Rep, { speed, load }: Units): string {
+  return joinDetails([
+    `Best ${speed.formatValue(peakSpeedMs)}`,
+    `${MODE_LABELS[mode]} ${load.formatValue(loadKg)}`,
+  ]);
+}
+
+function formatTarget(targetSpeedMs: number, rep: Rep | undefined, { speed }: Units): string {
+  const target = `Target ${speed.formatValue(targetSpeedMs)}`;
+  if (rep?.status !== 'valid') return target;
+  return `${target} ${isTargetReached(rep, targetSpeedMs) ? 'reached' : 'missed'}`;
+}
+
+/** Returns the lines that put a speed in context, the most important first. */
+export function listResultNotes(subject: NoteSubject, units: Units): string[] {
+  const { rep, assessment, targetSpeedMs, profile } = subject;
+  const deviationPct = rep && profile ? calculateProfileDeviation(rep, profile) : null;
+  const standingBest = assessment.record !== 'allTimeBest' && assessment.previousBest;
+  return compact([
+    targetSpeedMs !== null && formatTarget(targetSpeedMs, rep, units),
+    deviationPct !== null && formatProfileDeviation(deviationPct),
+    standingBest && formatBest(standingBest, units),
+  ]);
+}
