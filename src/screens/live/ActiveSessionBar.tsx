@@ -49,10 +49,7 @@ function ResumableSessionBanner({ session }: { session: Session }): ReactNode {
     <Banner
       icon="stopwatch"
       title="Towline closed during a session"
-      message={joinDetails([
-        getSessionTitle(session),
-        startText,
-      ])}
+      message={joinDetails([getSessionTitle(session), startText])}
       actions={[
         { label: 'Abandon', onPress: abandonSession.run },
         { label: 'Resume', onPress: resumeSession.run },
