@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import type { Mode } from './entities';
-import { createGainUnit } from './exerciseForm';
+import { getNumberFields } from './exerciseForm';
 import { FIELD_LIMITS, type NumberRange } from './fieldLimits';
 import { createNumberSchema, formatFieldNumber, type NumberFieldRules } from './fieldSchemas';
 import type { VariableCurve } from './load';
@@ -34,6 +34,10 @@ interface LoadSettings {
 export function listLoadFields(settings: LoadSettings, units: Units): LoadField[] {
   const { mode, loadRange, variableCurve, machines } = settings;
   const limits = intersectLimits(compact(machines.map((machine) => machine.limits)));
+  const exerciseFields = getNumberFields(
+    { category: 'sprint', mode, loadingMethod: 'variable' },
+    units,
+  );
   return compact<LoadField | false>([
     {
       name: 'loadKg',
@@ -64,9 +68,9 @@ export function listLoadFields(settings: LoadSettings, units: Units): LoadField[
     mode === 'variable' && {
       name: 'gainKgPerMps',
       label: 'Load change',
-      hint: 'A negative number lightens the load as speed rises.',
+      hint: 'Negative gets lighter as speed rises.',
       value: variableCurve?.gainKgPerMps ?? null,
-      unit: createGainUnit(units),
+      unit: exerciseFields.variableGainKgPerMps.unit,
       range: FIELD_LIMITS.variableGainKgPerMps,
     },
   ]);

@@ -45,7 +45,9 @@ export function SquadCard({ options, squad, onChange }: SquadCardProps): ReactNo
   const memberIds = new Set(listMemberIds(options.athletes, squad.collections));
   const athletes = partition(options.athletes, ({ id }) => memberIds.has(id)).flat();
   const list = (
-    <MemberList athletes={athletes} memberIds={squad.athleteIds} onChange={setAthleteIds} />
+    <MemberList athletes={athletes} memberIds={squad.athleteIds} onChange={setAthleteIds}>
+      {null}
+    </MemberList>
   );
   const selectedIds = new Set(squad.athleteIds);
   const firstNames = athletes
