@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import type { Mode } from './entities';
 import { getNumberFields } from './exerciseForm';
+import { DEFAULT_EXERCISE } from './exercisePresets';
 import { FIELD_LIMITS, type NumberRange } from './fieldLimits';
 import { createNumberSchema, formatFieldNumber, type NumberFieldRules } from './fieldSchemas';
 import type { VariableCurve } from './load';
@@ -34,10 +35,7 @@ interface LoadSettings {
 export function listLoadFields(settings: LoadSettings, units: Units): LoadField[] {
   const { mode, loadRange, variableCurve, machines } = settings;
   const limits = intersectLimits(compact(machines.map((machine) => machine.limits)));
-  const exerciseFields = getNumberFields(
-    { category: 'sprint', mode, loadingMethod: 'variable' },
-    units,
-  );
+  const exerciseFields = getNumberFields(DEFAULT_EXERCISE, units);
   return compact<LoadField | false>([
     {
       name: 'loadKg',
