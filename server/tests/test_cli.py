@@ -35,6 +35,12 @@ def test_command_on_an_unmigrated_database_names_the_fix(run_command, empty_data
     assert_failure(run_command("list-coaches", DATABASE_URL=empty_database_url), "migrate")
 
 
+def test_serve_refuses_an_unmigrated_database(run_command, empty_database_url):
+    result = run_command("serve", DATABASE_URL=empty_database_url, JWT_SECRET="x" * 32)
+
+    assert_failure(result, "towline-server migrate")
+
+
 def test_command_reports_an_unreachable_database(run_command, simulate_outage):
     with simulate_outage():
         assert_failure(run_command("migrate"), "cannot use the database")

@@ -2,7 +2,7 @@
 
 import sys
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from datetime import timedelta
 from typing import Annotated, NoReturn, TypeVar
 
@@ -12,7 +12,7 @@ from psycopg.errors import UndefinedColumn, UndefinedTable
 from pydantic import ValidationError
 from pydantic_settings import BaseSettings
 from sqlalchemy import select
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import DBAPIError, OperationalError
 from sqlalchemy.orm import Session
 
 from towline_server.account.schemas import NewCoach
@@ -23,7 +23,7 @@ from towline_server.auth.reset_codes import (
     issue_code,
 )
 from towline_server.auth.schemas import normalize_email
-from towline_server.database import migrate_database, open_transaction
+from towline_server.database import is_schema_current, migrate_database, open_transaction
 from towline_server.errors import format_validation_errors
 from towline_server.mail import MailError, SmtpMailer
 from towline_server.models import Coach
@@ -32,6 +32,7 @@ from towline_server.subscription.service import update_subscription
 
 # A client sends only its token on the WebSocket.
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+OUTDATED_SCHEMA_MESSAGE = "the database schema is out of date. Run `towline-server migrate`."
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 EmailOption = Annotated[
@@ -68,7 +69,7 @@ def open_session() -> Iterator[Session]:
             yield session
     except DBAPIError as error:
         if isinstance(error.orig, UndefinedTable | UndefinedColumn):
-            exit_with_error("the database schema is out of date. Run `towline-server migrate`.")
+            exit_with_error(OUTDATED_SCHEMA_MESSAGE)
         exit_with_error(f"cannot use the database that DATABASE_URL names: {error.orig}")
 
 
@@ -96,7 +97,12 @@ def serve_api(
     workers: Annotated[int, typer.Option(min=1, help="The number of processes.")] = 1,
 ) -> None:
     """Serve the API."""
-    if load_settings(Settings).smtp_url is None:
+    settings = load_settings(Settings)
+    # If PostgreSQL is down, the server starts anyway and answers 503 until it returns.
+    with suppress(OperationalError), open_transaction(settings.database_url) as session:
+        if not is_schema_current(session):
+            exit_with_error(OUTDATED_SCHEMA_MESSAGE)
+    if settings.smtp_url is None:
         typer.echo("Warning: SMTP_URL is not set, so no password reset mail is sent.", err=True)
     uvicorn.run(
         "towline_server.main:create_app",

@@ -8,6 +8,8 @@ from typing import Any
 import psycopg
 from alembic import command
 from alembic.config import Config
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from psycopg.conninfo import make_conninfo
 from sqlalchemy import URL, Connection, Engine, create_engine, exc, func, make_url, select
 from sqlalchemy.orm import Session, sessionmaker
@@ -97,6 +99,14 @@ def migrate_database(session: Session) -> None:
     # Several instances may migrate at once during a deployment.
     acquire_advisory_lock(session, "migration")
     command.upgrade(create_alembic_config(session.connection()), "head")
+
+
+def is_schema_current(session: Session) -> bool:
+    connection = session.connection()
+    head_revision = ScriptDirectory.from_config(
+        create_alembic_config(connection)
+    ).get_current_head()
+    return MigrationContext.configure(connection).get_current_revision() == head_revision
 
 
 def acquire_advisory_lock(session: Session, name: str) -> None:
