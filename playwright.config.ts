@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { API_PORT, APP_PORT, findChromium, WINDOW_SIZES } from './tests/e2e/support/environment';
+import { API_PORT, APP_PORT, findChromium } from './tests/e2e/support/environment';
+import { WINDOW_SIZES } from './tests/support/windowSizes';
 
 export default defineConfig({
   globalSetup: './tests/e2e/support/globalSetup.ts',

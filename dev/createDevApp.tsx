@@ -10,6 +10,7 @@ import {
   createBrowserDependencies,
   type PlatformDependencies,
 } from './browser/createBrowserDependencies';
+import { DeveloperPanel } from './panel/DeveloperPanel';
 import { SimulatedBleTransport } from './simulator/SimulatedBleTransport';
 
 async function createPlatformDependencies(): Promise<PlatformDependencies> {
@@ -50,6 +51,7 @@ export async function createDevApp(): Promise<ComponentType> {
     return (
       <>
         <App services={services} />
+        <DeveloperPanel simulator={simulator} subscriptionService={subscriptionService} />
       </>
     );
   };

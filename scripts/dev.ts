@@ -1,6 +1,8 @@
 // Starts the API and the app's dev entry, and stops each when the other ends.
 import { type ChildProcess, spawn, spawnSync } from 'node:child_process';
 import { retry } from 'es-toolkit';
+import { DEMO_LOGIN } from '@dev/demoLogin';
+import { pushDemoData } from '@dev/demo/pushDemoData';
 import logins from '@dev/logins.json';
 
 const PYTHON_PATH = 'server/.venv/bin/python';
@@ -37,6 +39,7 @@ async function startDevelopment(): Promise<void> {
   // Every interface, so that a development build on the same network reaches the API.
   startProcess(PYTHON_PATH, ['dev/server/main.py', '--host', '0.0.0.0', '--port', API_PORT]);
   await retry(() => fetch(`${API_URL}/health`), { delay: 200 });
+  await pushDemoData({ apiUrl: API_URL, ...DEMO_LOGIN });
   printAddresses();
   startProcess('expo', ['start', 'dev', '--dev-client', '--port', APP_PORT]);
 }

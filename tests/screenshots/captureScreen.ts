@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { WINDOW_SIZES } from '@tests/e2e/support/environment';
+import { WINDOW_SIZES } from '@tests/support/windowSizes';
 
 const LAYOUT_SETTLE_MILLIS = 400;
 

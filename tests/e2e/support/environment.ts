@@ -3,13 +3,6 @@ import { spawnSync } from 'node:child_process';
 export const APP_PORT = Number(process.env.E2E_PORT ?? 8181);
 export const API_PORT = APP_PORT + 1;
 
-export const WINDOW_SIZES = {
-  'small-phone': { width: 360, height: 740 },
-  phone: { width: 390, height: 844 },
-  'portrait-tablet': { width: 820, height: 1180 },
-  tablet: { width: 1180, height: 820 },
-};
-
 export function findChromium(): string {
   const commandNames = ['chromium', 'chromium-browser', 'google-chrome'];
   const [pathMatch] = spawnSync('which', commandNames, { encoding: 'utf8' }).stdout.split('\n');
