@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { DividedList } from '@/components/DividedList';
+import { ListRow } from '@/components/ListRow';
+import { RoundIcon } from '@/components/RoundIcon';
+import type { Tone } from '@/constants/colors';
+import { useCoachServices } from '@/contexts/CoachServicesContext';
+import { formatDay } from '@/domain/dates';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useObservable } from '@/hooks/useObservable';
+import { useSignOut } from '@/screens/account/useSignOut';
+import { useSubscriptionCheck } from '@/screens/subscription/useSubscriptionCheck';
+import type { SubscriptionStatus } from '@/services/subscription/evaluateSubscription';
+
+const STATUS_BADGES: Record<SubscriptionStatus, { label: string; tone: Tone }> = {
+  active: { label: 'Active', tone: 'success' },
+  graceEnding: { label: 'Check soon', tone: 'warning' },
+  graceExpired: { label: 'Check now', tone: 'danger' },
+  clockMovedBack: { label: 'Check now', tone: 'danger' },
+  lapsed: { label: 'Ended', tone: 'danger' },
+};
+
+export function AccountCard(): ReactNode {
+  const { coach, subscription } = useCoachServices();
+  const { status, checkedAt } = useObservable(subscription.state);
+  const now = useCurrentTime();
+  const check = useSubscriptionCheck();
+  const signOut = useSignOut();
+  return (
+    <Card title="Account">
+      <DividedList>
+        <ListRow leading={<RoundIcon name="person" />} title="Signed in" subtitle={coach.email} />
+        <ListRow
+          leading={<RoundIcon name="ribbon" />}
+          title="Subscription"
+          subtitle={`Last checked: ${formatDay(checkedAt, now)}`}
+          accessibilityHint="Checks your subscription now"
+          trailing={<Badge {...STATUS_BADGES[status]} />}
+          disabled={check.isRunning}
+          onPress={() => check.run()}
+        />
+        <ListRow
+          leading={<RoundIcon name="log-out" />}
+          title="Sign out"
+          hasChevron
+          onPress={() => signOut.run()}
+        />
+      </DividedList>
+    </Card>
+  );
+}
