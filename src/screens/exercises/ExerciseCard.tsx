@@ -64,7 +64,7 @@ export function ExerciseCard({ exercise, onEdit, onDuplicate }: ExerciseCardProp
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, margin: SPACING.md / 2, padding: 0 },
+  card: { flexGrow: 1, padding: 0 },
   content: {
     flexGrow: 1,
     justifyContent: 'space-between',

@@ -1,17 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { CardGrid } from '@/components/CardGrid';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Flex';
 import { SearchField } from '@/components/forms/SearchField';
-import { type SizeClass, useSizeClass } from '@/components/theme';
-import { SPACING } from '@/constants/layout';
 import type { Exercise } from '@/domain/entities';
 import { CATEGORY_LABELS, MODE_LABELS } from '@/domain/labels';
 import { createSearchKey } from '@/domain/text';
 import { ExerciseCard } from './ExerciseCard';
-
-const COLUMN_COUNTS: Record<SizeClass, number> = { compact: 1, medium: 2, expanded: 3 };
 
 interface ExerciseGridProps {
   exercises: Exercise[];
@@ -29,10 +24,9 @@ function filterExercises(exercises: Exercise[], searchText: string): Exercise[] 
 
 export function ExerciseGrid({ exercises, onEdit, onDuplicate }: ExerciseGridProps): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const columnCount = COLUMN_COUNTS[useSizeClass()];
   const matches = filterExercises(exercises, searchText);
   return (
-    <Column flex={1} gap="sm">
+    <Column flex={1} gap="md">
       <SearchField label="Search exercises" value={searchText} onChangeText={setSearchText} />
       {matches.length === 0 ? (
         <EmptyState
@@ -41,32 +35,18 @@ export function ExerciseGrid({ exercises, onEdit, onDuplicate }: ExerciseGridPro
           message="Check the spelling, or search for a mode such as “assisted”."
         />
       ) : (
-        <Column flex={1} style={styles.grid}>
-          <FlashList
-            data={matches}
-            numColumns={columnCount}
-            keyExtractor={({ id }) => id}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            // Otherwise an exercise that sorts first is inserted above the visible area.
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.content}
-            renderItem={({ item }) => (
-              <ExerciseCard
-                exercise={item}
-                onEdit={() => onEdit(item)}
-                onDuplicate={() => onDuplicate(item)}
-              />
-            )}
-          />
-        </Column>
+        <CardGrid
+          data={matches}
+          keyExtractor={({ id }) => id}
+          renderCard={(exercise) => (
+            <ExerciseCard
+              exercise={exercise}
+              onEdit={() => onEdit(exercise)}
+              onDuplicate={() => onDuplicate(exercise)}
+            />
+          )}
+        />
       )}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  // Cancels the cards' outer margins, which form the gaps between columns.
-  grid: { marginHorizontal: -SPACING.md / 2 },
-  content: { paddingBottom: SPACING.md },
-});

@@ -10,6 +10,7 @@ import { STARTER_EXERCISES } from '@/domain/exercisePresets';
 import type { ExerciseFields } from '@/domain/exerciseRules';
 import { useExercises } from '@/hooks/exerciseQueries';
 import { TabScreen } from '@/screens/home/TabScreen';
+import { FirstDownloadGate } from '@/screens/sync/FirstDownloadGate';
 import { ExerciseFormSheet } from './ExerciseFormSheet';
 import { ExerciseGrid } from './ExerciseGrid';
 
@@ -46,19 +47,21 @@ export function ExercisesScreen(): ReactNode {
               onDuplicate={(exercise) => setForm({ template: createCopy(exercise) })}
             />
           ) : (
-            <EmptyState
-              icon="barbell"
-              title="Build your library"
-              message="An exercise holds its mode, load and distance, so the machine is ready in one tap."
-            >
-              <Button {...createAction} />
-              <Button
-                label="Add a starter set"
-                variant="secondary"
-                isBusy={addStarterSet.isRunning}
-                onPress={addStarterSet.run}
-              />
-            </EmptyState>
+            <FirstDownloadGate>
+              <EmptyState
+                icon="barbell"
+                title="Build your library"
+                message="An exercise holds its mode, load and distance, so the machine is ready in one tap."
+              >
+                <Button {...createAction} />
+                <Button
+                  label="Add a starter set"
+                  variant="secondary"
+                  isBusy={addStarterSet.isRunning}
+                  onPress={addStarterSet.run}
+                />
+              </EmptyState>
+            </FirstDownloadGate>
           )
         }
       </QueryView>

@@ -1,0 +1,98 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '@/components/Flex';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
+import { useSizeClass } from '@/components/theme';
+import { SPACING } from '@/constants/layout';
+import { isRepInProgress } from '@/domain/controlStatus';
+import type { ProfileDraft } from '@/domain/profileDraft';
+import { ResponsiveColumns } from '@/screens/athletes/ResponsiveColumns';
+import { ControlBanners } from '@/screens/control/ControlBanners';
+import { ControlBar } from '@/screens/control/ControlBar';
+import { LaneStrips } from '@/screens/control/LaneStrips';
+import { useSessionState } from '@/screens/control/SessionContext';
+import { ResultCard } from '@/screens/live/result/ResultCard';
+import { noop } from 'es-toolkit';
+import { FitCard } from './FitCard';
+import { DEFAULT_DECREMENT_PCT, PrescriptionCard } from './PrescriptionCard';
+import { ProfileBuilderHeader } from './ProfileBuilderHeader';
+import { RestStatus } from './RestStatus';
+import { RunsCard } from './RunsCard';
+import type { ProfileDrafts } from './useProfileDrafts';
+
+interface AthleteProfileBuilderProps {
+  builder: ProfileDrafts;
+  draft: ProfileDraft;
+}
+
+export function AthleteProfileBuilder({ builder, draft }: AthleteProfileBuilderProps): ReactNode {
+  const sizeClass = useSizeClass();
+  const isRunning = useSessionState(({ focusedLane }) => isRepInProgress(focusedLane.status));
+  const [decrementPct, setDecrementPct] = useState(DEFAULT_DECREMENT_PCT);
+
+  const runsCard = <RunsCard builder={builder} draft={draft} />;
+  const prescriptionCard = (
+    <PrescriptionCard fit={draft.fit} decrementPct={decrementPct} onChange={setDecrementPct} />
+  );
+  const mainCard = isRunning ? (
+    <ResultCard dismissedRepId={undefined} onSelectAthlete={noop} />
+  ) : (
+    <FitCard fit={draft.fit} points={draft.points} decrementPct={decrementPct} />
+  );
+
+  function renderCards(): ReactNode {
+    switch (sizeClass) {
+      case 'expanded':
+        return (
+          <Row flex={1} gap="lg" align="stretch">
+            <Column flex={1}>
+              <ScrollContent contentContainerStyle={styles.cards}>
+                {runsCard}
+                {prescriptionCard}
+              </ScrollContent>
+            </Column>
+            <Column flex={2}>
+              <ScrollContent contentContainerStyle={styles.cards}>{mainCard}</ScrollContent>
+            </Column>
+          </Row>
+        );
+      case 'medium':
+        return (
+          <ScrollContent contentContainerStyle={styles.cards}>
+            {mainCard}
+            <ResponsiveColumns>
+              {runsCard}
+              {prescriptionCard}
+            </ResponsiveColumns>
+          </ScrollContent>
+        );
+      case 'compact':
+        return (
+          <ScrollContent contentContainerStyle={styles.cards}>
+            {!isRunning && runsCard}
+            {mainCard}
+            {!isRunning && prescriptionCard}
+          </ScrollContent>
+        );
+    }
+  }
+
+  return (
+    <Screen
+      footer={<ControlBar leading={<RestStatus />} loadCaption={`Run ${draft.runs.length + 1}`} />}
+    >
+      <ProfileBuilderHeader builder={builder} />
+      <Column flex={1} gap="sm" style={styles.body}>
+        <ControlBanners />
+        {renderCards()}
+        <LaneStrips />
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingBottom: SPACING.md },
+  cards: { paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { ProfileChart } from '@/components/charts/ProfileChart';
+import { createMetric, MetricGrid } from '@/components/MetricGrid';
+import { useSizeClass } from '@/components/theme';
+import type { Profile, ProfileFit, ProfilePoint } from '@/domain/entities';
+import { calculateDecrementLoad } from '@/domain/load';
+import { describeProfileWarning, listProfileWarnings } from '@/domain/profile';
+import { useUnits } from '@/hooks/useUnits';
+
+interface FitProps {
+  fit: ProfileFit | null;
+  points: ProfilePoint[];
+}
+
+interface FitCardProps extends FitProps {
+  decrementPct: number;
+  /** Drawn in grey behind the fit. */
+  comparedProfile?: Profile;
+}
+
+export function FitWarnings({ fit, points }: FitProps): ReactNode {
+  const units = useUnits();
+  if (!fit) return null;
+  return listProfileWarnings(fit, points).map((warning) => (
+    <Banner key={warning} title={describeProfileWarning(warning, units)} />
+  ));
+}
+
+export function FitCard({ fit, points, decrementPct, comparedProfile }: FitCardProps): ReactNode {
+  const units = useUnits();
+  const isCompact = useSizeClass() === 'compact';
+  const { v0 = null, l0 = null, slope = null, r2 } = fit ?? {};
+  return (
+    <Card style={styles.card}>
+      <MetricGrid
+        columnCount={isCompact ? 2 : 4}
+        valueVariant={isCompact ? 'heading' : 'title'}
+        metrics={[
+          createMetric('Max speed v0', v0, units.speed),
+          createMetric('Zero-speed load L0', l0, units.load),
+          createMetric('Slope', slope, units.slope),
+          { label: 'Fit R²', value: r2?.toFixed(3) ?? null },
+        ]}
+      />
+      <FitWarnings fit={fit} points={points} />
+      <View style={styles.chart}>
+        <ProfileChart
+          points={points}
+          fit={fit}
+          prescription={
+            l0 === null ? null : { decrementPct, loadKg: calculateDecrementLoad(l0, decrementPct) }
+          }
+          earlierProfiles={comparedProfile && [comparedProfile]}
+          units={units}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  chart: { flexGrow: 1, minHeight: 240 },
+});
