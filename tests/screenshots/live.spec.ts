@@ -1,0 +1,111 @@
+import type { Page } from '@playwright/test';
+import { pushDemoData } from '@dev/demo/pushDemoData';
+import { API_PORT } from '@tests/e2e/support/environment';
+import {
+  expect,
+  fillField,
+  getButton,
+  getText,
+  pressButton,
+  signIn,
+  test,
+} from '@tests/e2e/support/fixtures';
+import { connectMachines, recordRep, startSession } from '@tests/e2e/support/liveSession';
+import { captureScreen } from './captureScreen';
+
+async function pressPanelControl(page: Page, role: 'button' | 'checkbox' | 'radio', name: string) {
+  await pressButton(page, 'Open developer panel');
+  await page.getByRole(role, { name, exact: true }).click();
+  await pressButton(page, 'Close developer panel');
+}
+
+async function captureSheet(page: Page, buttonName: string | RegExp, screenName: string) {
+  await pressButton(page, buttonName);
+  await captureScreen(page, screenName);
+  await pressButton(page, 'Close');
+}
+
+test.beforeEach(async ({ page, coach }) => {
+  await pushDemoData({ apiUrl: `http://127.0.0.1:${API_PORT}`, ...coach });
+  await signIn(page, coach);
+  await expect(getText(page, 'Amara Okafor')).toBeVisible();
+  await expect(getButton(page, 'Backup: Synced')).toBeVisible({ timeout: 120_000 });
+});
+
+test('session setup', async ({ page }) => {
+  await pressButton(page, 'Start session');
+  await page.getByRole('checkbox', { name: 'Football squad' }).check();
+  await page.getByRole('checkbox', { name: 'Resisted 30 m' }).check();
+  await page.getByRole('checkbox', { name: 'Heavy 15 m' }).check();
+  await captureScreen(page, 'setup');
+  await captureSheet(page, 'Start', 'setup-problems');
+  await pressButton(page, 'Connect a machine');
+  await pressButton(page, 'Connect Lane 1');
+  await expect(getButton(page, 'Disconnect Lane 1')).toBeVisible();
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'setup-connected');
+  await pressButton(page, 'Start');
+  await captureScreen(page, 'setup-blocked-athletes');
+  await pressButton(page, 'Start anyway');
+  await page.getByRole('radio', { name: 'Elias Haddad' }).click();
+  await captureScreen(page, 'live-blocked-athlete');
+});
+
+test('live session on one lane', async ({ page }) => {
+  await connectMachines(page, 'Lane 1');
+  await startSession(page, 'Sprint group', 'Resisted 30 m', 'Heavy 15 m', '5-0-5');
+  await captureScreen(page, 'live-ready');
+  for (const firstName of ['Amara', 'Ines', 'Jonas', 'Luca', 'Mei'])
+    await recordRep(page, firstName);
+  await captureScreen(page, 'live-result');
+  await captureSheet(page, 'Session options', 'live-options');
+  await captureSheet(page, 'Rank by', 'live-ranking-metrics');
+  await pressButton(page, 'Session options');
+  await captureSheet(page, 'Add a latecomer', 'live-latecomer');
+
+  await pressPanelControl(page, 'checkbox', 'Automatic runs');
+  await pressButton(page, /^Load /);
+  // The heaviest load makes the run last long enough to capture every variant.
+  await fillField(page, 'Load', '45');
+  await captureScreen(page, 'live-load-entry');
+  await pressButton(page, 'Apply');
+  await pressButton(page, 'Arm for Noah');
+  await captureScreen(page, 'live-armed');
+  await pressButton(page, 'End session');
+  await captureScreen(page, 'live-end-dialog');
+  await pressButton(page, 'Keep training');
+  await pressPanelControl(page, 'button', 'Run now');
+  await captureScreen(page, 'live-recording');
+  await pressButton(page, 'Stop');
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await pressButton(page, 'Show ranking');
+  await captureScreen(page, 'live-ranking', ['small-phone', 'phone']);
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Minimise session');
+  await captureScreen(page, 'live-minimised');
+  await page.reload();
+  await expect(getButton(page, 'Resume')).toBeVisible();
+  await captureScreen(page, 'live-resumable');
+});
+
+test('live session on two lanes', async ({ page }) => {
+  await connectMachines(page, 'Lane 1', 'Lane 2');
+  await startSession(page, 'Sprint group', '5-0-5', 'Synchro drive 20 m');
+  await pressButton(page, 'Arm for Ines');
+  await recordRep(page, 'Amara');
+  await captureScreen(page, 'live-two-lanes');
+
+  await page.getByRole('radio', { name: 'Synchro drive 20 m' }).click();
+  await captureScreen(page, 'live-synchro');
+  await page.getByRole('radio', { name: 'Assisted' }).click();
+  await captureScreen(page, 'live-speed-limit-missing');
+  await captureSheet(page, 'Set speed limit', 'live-speed-limit-entry');
+  await page.getByRole('radio', { name: 'Resisted' }).click();
+
+  await pressButton(page, /^Arm for/);
+  await expect(getText(page, 'Recording')).toBeVisible();
+  await pressPanelControl(page, 'checkbox', 'Powered off');
+  await expect(getText(page, 'Reconnecting…')).toBeVisible();
+  await captureScreen(page, 'live-reconnecting');
+});
