@@ -1,20 +1,8 @@
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { useCoachServices } from '@/contexts/CoachServicesContext';
-import type { Page, PageCursor } from '@/database/paging';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import type { SessionSummary } from '@/database/repositories/SessionRepository';
 import type { Session } from '@/domain/entities';
 import { useDatabaseQuery } from './useDatabaseQuery';
-
-const HISTORY_PAGE_SIZE = 20;
-
-function flattenPages({ pages }: InfiniteData<Page<SessionSummary>>): SessionSummary[] {
-  return pages.flatMap(({ items }) => items);
-}
+import { usePagedQuery } from './usePagedQuery';
 
 export function useSession(id: string): UseQueryResult<Session | null> {
   return useDatabaseQuery({
@@ -26,14 +14,9 @@ export function useSession(id: string): UseQueryResult<Session | null> {
 
 /** Pages through every session or, with `athleteId`, through those that hold the athlete's reps. */
 export function useSessionHistory(athleteId?: string): UseInfiniteQueryResult<SessionSummary[]> {
-  const { sessions } = useCoachServices().repositories;
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: ['sessionHistory', athleteId],
-    meta: { tables: ['sessions', 'reps'] },
-    queryFn: ({ pageParam }) =>
-      sessions.listHistory({ athleteId, cursor: pageParam, limit: HISTORY_PAGE_SIZE }),
-    initialPageParam: null as PageCursor | null,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: flattenPages,
+    tables: ['sessions', 'reps'],
+    readPage: ({ sessions }, page) => sessions.listHistory({ athleteId, ...page }),
   });
 }

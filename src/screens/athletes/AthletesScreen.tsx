@@ -1,41 +1,29 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Button, type ButtonProps } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
-import { useSizeClass } from '@/components/theme';
 import type { Athlete } from '@/domain/entities';
 import { type AthleteDirectory, useAthleteDirectory } from '@/hooks/athleteQueries';
 import { TabScreen } from '@/screens/home/TabScreen';
 import { useStackNavigation } from '@/screens/routes';
-import { useRequireSubscription } from '@/screens/subscription/useRequireSubscription';
+import { useOpenTraining } from '@/screens/history/useOpenTraining';
 import { FirstDownloadGate } from '@/screens/sync/FirstDownloadGate';
 import { AthleteFormSheet } from './AthleteFormSheet';
-import { AthleteList } from './list/AthleteList';
 import { AthletePanes } from './list/AthletePanes';
 import { useAthleteFilter } from './list/useAthleteFilter';
 
 export function AthletesScreen(): ReactNode {
   const navigation = useStackNavigation();
-  const requireSubscription = useRequireSubscription();
-  const isExpanded = useSizeClass() === 'expanded';
+  const { openSessionSetup } = useOpenTraining();
   const directoryQuery = useAthleteDirectory();
   const filter = useAthleteFilter(directoryQuery.data);
   const [selectedId, setSelectedId] = useState<string>();
-  const [isFormOpen, setIsFormOpen] = useState(false);
+  const [openForm, setOpenForm] = useState<{ athlete?: Athlete }>();
   const athleteCount = directoryQuery.data?.athletes.length ?? 0;
 
-  const openDetail = useCallback(
-    (athleteId: string) => navigation.navigate('AthleteDetail', { athleteId }),
-    [navigation],
-  );
-
-  function openSessionSetup(): void {
-    if (!requireSubscription()) return;
+  function startSession(): void {
     const isFiltered = filter.matches.length < athleteCount;
-    navigation.navigate(
-      'SessionSetup',
-      isFiltered ? { athleteIds: filter.matches.map(({ id }) => id) } : undefined,
-    );
+    openSessionSetup(isFiltered ? { athleteIds: filter.matches.map(({ id }) => id) } : undefined);
   }
 
   function showCreatedAthlete({ id }: Athlete): void {
@@ -43,14 +31,20 @@ export function AthletesScreen(): ReactNode {
     setSelectedId(id);
   }
 
+  function editAthlete(athlete: Athlete): void {
+    // Without a selection the detail shows the first match, which a rename can change.
+    setSelectedId(athlete.id);
+    setOpenForm({ athlete });
+  }
+
   const addAction: ButtonProps = {
     label: 'Add athlete',
     icon: 'add',
-    onPress: () => setIsFormOpen(true),
+    onPress: () => setOpenForm({}),
   };
   const actions: ButtonProps[] = [
     { ...addAction, variant: 'secondary' },
-    { label: 'Start session', icon: 'play', onPress: openSessionSetup },
+    { label: 'Start session', icon: 'play', onPress: startSession },
   ];
 
   function renderDirectory(directory: AthleteDirectory): ReactNode {
@@ -72,14 +66,13 @@ export function AthletesScreen(): ReactNode {
         </FirstDownloadGate>
       );
     }
-    if (!isExpanded)
-      return <AthleteList directory={directory} filter={filter} onSelect={openDetail} />;
     return (
       <AthletePanes
         directory={directory}
         filter={filter}
         selectedId={selectedId}
         onSelect={setSelectedId}
+        onEdit={editAthlete}
       />
     );
   }
@@ -87,8 +80,12 @@ export function AthletesScreen(): ReactNode {
   return (
     <TabScreen title="Athletes" count={athleteCount} actions={athleteCount > 0 ? actions : []}>
       <QueryView query={directoryQuery}>{renderDirectory}</QueryView>
-      {isFormOpen && (
-        <AthleteFormSheet onCreated={showCreatedAthlete} onClose={() => setIsFormOpen(false)} />
+      {openForm && (
+        <AthleteFormSheet
+          athlete={openForm.athlete}
+          onCreated={showCreatedAthlete}
+          onClose={() => setOpenForm(undefined)}
+        />
       )}
     </TabScreen>
   );

@@ -8,7 +8,6 @@ import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
 import { Column, Row } from '@/components/Flex';
 import { CheckboxRow } from '@/components/forms/CheckboxRow';
-import { Field } from '@/components/forms/Field';
 import { SearchField } from '@/components/forms/SearchField';
 import { filterAthletes } from '@/domain/athleteFilter';
 import type { Athlete } from '@/domain/entities';
@@ -18,7 +17,7 @@ interface MemberListProps {
   memberIds: string[];
   onChange: (memberIds: string[]) => void;
   /** Fields above the list, which scroll with it to leave room beside the keyboard. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function MemberList({
@@ -36,7 +35,12 @@ export function MemberList({
     <Column gap="lg">
       {children}
       {athletes.length > 0 && (
-        <Field label="Athletes">
+        <Column gap="xs">
+          {children !== undefined && (
+            <AppText variant="detail" weight="semibold">
+              Athletes
+            </AppText>
+          )}
           <SearchField label="Find an athlete" value={searchText} onChangeText={setSearchText} />
           {matches.length > 0 && (
             <Row justify="space-between">
@@ -54,7 +58,7 @@ export function MemberList({
               />
             </Row>
           )}
-        </Field>
+        </Column>
       )}
     </Column>
   );

@@ -13,7 +13,7 @@ import { SPACING } from '@/constants/layout';
 import { formatBodyMass } from '@/domain/athleteText';
 import { joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
-import { useOpenProfileBuilder } from '@/screens/athletes/useOpenProfileBuilder';
+import { useOpenTraining } from '@/screens/history/useOpenTraining';
 import { useStackNavigation } from '@/screens/routes';
 import { listSummaryMetrics } from './listSummaryMetrics';
 import type { AthleteOverview } from './readAthleteOverview';
@@ -26,7 +26,7 @@ interface AthleteSummaryCardProps {
 export function AthleteSummaryCard({ overview, onEdit }: AthleteSummaryCardProps): ReactNode {
   const { athlete, groups, tags } = overview;
   const navigation = useStackNavigation();
-  const openProfileBuilder = useOpenProfileBuilder();
+  const { openProfileBuilder } = useOpenTraining();
   const units = useUnits();
   const isCompact = useSizeClass() === 'compact';
 

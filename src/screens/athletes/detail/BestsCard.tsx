@@ -6,7 +6,7 @@ import { ValueText } from '@/components/ValueText';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import { formatDay } from '@/domain/dates';
 import type { Rep } from '@/domain/entities';
-import { MODE_LABELS } from '@/domain/labels';
+import { formatRepConditions } from '@/domain/historyText';
 import { joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
 import { useStackNavigation } from '@/screens/routes';
@@ -25,8 +25,7 @@ export function BestsCard({ bests }: { bests: Rep[] }): ReactNode {
             hasChevron
             title={rep.exerciseName}
             subtitle={joinDetails([
-              MODE_LABELS[rep.mode],
-              units.load.formatValue(rep.loadKg),
+              formatRepConditions(rep, units),
               formatDay(rep.recordedAt, clock.now()),
             ])}
             trailing={

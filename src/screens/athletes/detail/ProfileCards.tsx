@@ -10,6 +10,7 @@ import { useAppServices } from '@/contexts/AppServicesContext';
 import { calculateV0ChangePct } from '@/domain/athleteProgression';
 import { formatDay } from '@/domain/dates';
 import { formatCount, joinDetails } from '@/domain/text';
+import { formatChangePct } from '@/domain/trend';
 import { useUnits } from '@/hooks/useUnits';
 import { ResponsiveColumns } from '@/screens/athletes/ResponsiveColumns';
 import { useStackNavigation } from '@/screens/routes';
@@ -17,10 +18,10 @@ import type { AthleteOverview } from './readAthleteOverview';
 
 function V0ChangeBadge({ changePct }: { changePct: number | null }): ReactNode {
   if (changePct === null) return null;
-  if (changePct === 0) return <Badge label="v0 unchanged" />;
-  if (changePct < 0)
-    return <Badge tone="warning" icon="trending-down" label={`v0 −${-changePct}%`} />;
-  return <Badge tone="success" icon="trending-up" label={`v0 +${changePct}%`} />;
+  const label = `v0 ${formatChangePct(changePct)}`;
+  if (changePct > 0) return <Badge tone="success" icon="trending-up" label={label} />;
+  if (changePct < 0) return <Badge tone="warning" icon="trending-down" label={label} />;
+  return <Badge label={label} />;
 }
 
 /** The athlete's latest profile beside the progression of all their profiles. */

@@ -4,13 +4,13 @@ import { IconButton } from '@/components/IconButton';
 import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet';
 import type { Athlete } from '@/domain/entities';
 import { formatCount } from '@/domain/text';
-import { useOpenProfileBuilder } from '@/screens/athletes/useOpenProfileBuilder';
+import { useOpenTraining } from '@/screens/history/useOpenTraining';
 import { useStackNavigation } from '@/screens/routes';
 
 /** The actions on many athletes at once. `athletes` are those that the list shows. */
 export function SquadMenu({ athletes }: { athletes: Athlete[] }): ReactNode {
   const navigation = useStackNavigation();
-  const openProfileBuilder = useOpenProfileBuilder();
+  const { openProfileBuilder } = useOpenTraining();
   const [isOpen, setIsOpen] = useState(false);
   const actions: SheetAction[] = [
     {
