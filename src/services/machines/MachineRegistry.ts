@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
-import type { Repositories } from '@/database/createRepositories';
+import type { MachineRepository } from '@/database/repositories/MachineRepository';
 import { toTimestamp } from '@/domain/dates';
 import {
   MACHINE_LABELS,
@@ -29,7 +29,9 @@ export interface RegistryState extends Omit<ScanState, 'discoveredMachines'> {
 
 interface Dependencies {
   connector: MachineConnector;
-  repositories: Pick<Repositories, 'machines'>;
+  repositories: {
+    machines: Pick<MachineRepository, 'listMachines' | 'saveMachine' | 'deleteMachine'>;
+  };
   clock: Clock;
 }
 
