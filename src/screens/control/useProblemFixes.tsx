@@ -3,7 +3,7 @@ import type { BannerProps } from '@/components/Banner';
 import type { ArmProblem } from '@/domain/armProblem';
 import type { Athlete, Exercise } from '@/domain/entities';
 import { AthleteFormSheet } from '@/screens/athletes/AthleteFormSheet';
-import { useOpenProfileBuilder } from '@/screens/athletes/useOpenProfileBuilder';
+import { useOpenTraining } from '@/screens/history/useOpenTraining';
 import { ExerciseFormSheet } from '@/screens/exercises/ExerciseFormSheet';
 import { MachineSheet } from '@/screens/machines/MachineSheet';
 import { useStackNavigation } from '@/screens/routes';
@@ -25,7 +25,7 @@ interface ProblemFixes {
 /** Offers the fixes that edit a record or connect a machine, before or during a session. */
 export function useProblemFixes(): ProblemFixes {
   const navigation = useStackNavigation();
-  const openProfileBuilder = useOpenProfileBuilder();
+  const { openProfileBuilder } = useOpenTraining();
   const [fixSheet, setFixSheet] = useState<ReactNode>(null);
   const onClose = (): void => setFixSheet(null);
   const offerSheet = (label: string, sheet: ReactNode): Fixes => [

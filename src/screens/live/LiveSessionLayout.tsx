@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column, Row } from '@/components/Flex';
 import { Screen } from '@/components/Screen';
@@ -17,6 +17,7 @@ import { RankingButton } from './ranking/RankingButton';
 import { RankingCard } from './ranking/RankingCard';
 import { ResultCard } from './result/ResultCard';
 import { SessionHeader } from './SessionHeader';
+import { useAthleteSelection } from './useAthleteSelection';
 
 /** Below this window height, a grid above the result would leave the result too little room. */
 const MIN_STACKED_GRID_HEIGHT = 900;
@@ -27,17 +28,8 @@ export function LiveSessionLayout(): ReactNode {
   const sizeClass = useSizeClass();
   const isTall = useWindowDimensions().height >= MIN_STACKED_GRID_HEIGHT;
   const [metric, setMetric] = useState<RankingMetric>('peakSpeed');
-  const [dismissedRepId, setDismissedRepId] = useState<string>();
+  const { dismissedRepId, selectAthlete } = useAthleteSelection();
   useControlScreen(session);
-
-  // The last result outlasts an automatic advance, but not the coach's own choice of athlete.
-  const selectAthlete = useCallback(
-    (athleteId: string) => {
-      setDismissedRepId(session.state.getValue().focusedLane.lastResult?.rep.id);
-      session.controls.selectAthlete(athleteId);
-    },
-    [session],
-  );
 
   const isCompact = sizeClass === 'compact';
   const isExpanded = sizeClass === 'expanded';

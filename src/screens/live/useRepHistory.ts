@@ -11,7 +11,10 @@ export function useRepHistory(): RepHistory {
   const exerciseId = useSessionState((state) => state.focusedLane.exercise?.id);
   const reps = useSessionState((state) => state.reps);
   // All exercises are read at once, so that switching between them never waits for storage.
-  const bests = useBests({ athleteIds, exerciseIds, excludedSessionId: sessionId }).data;
+  const bestsQuery = useBests({ athleteIds, exerciseIds, excludedSessionId: sessionId });
+  // The runs of a profile are measurements at rising loads, so they set no records.
+  const isProfile = useSessionState((state) => state.session.kind === 'profile');
+  const bests = isProfile ? undefined : bestsQuery.data;
   return useMemo(
     () => ({
       sessionReps: reps.filter((rep) => rep.exerciseId === exerciseId),

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { formatProblem } from '@/domain/armProblem';
 import type { SetupProblem } from '@/domain/setupProblems';
 import { useUnits } from '@/hooks/useUnits';
-import { useOpenProfileBuilder } from '@/screens/athletes/useOpenProfileBuilder';
+import { useOpenTraining } from '@/screens/history/useOpenTraining';
 import { useProblemFixes } from '@/screens/control/useProblemFixes';
 
 interface SetupProblemsSheetProps {
@@ -25,7 +25,7 @@ export function SetupProblemsSheet({
 }: SetupProblemsSheetProps): ReactNode {
   const units = useUnits();
   const isFocused = useIsFocused();
-  const openProfileBuilder = useOpenProfileBuilder();
+  const { openProfileBuilder } = useOpenTraining();
   const { listFixes, fixSheet } = useProblemFixes();
   if (fixSheet !== null || !isFocused) return fixSheet;
 

@@ -45,9 +45,7 @@ export function SquadCard({ options, squad, onChange }: SquadCardProps): ReactNo
   const memberIds = new Set(listMemberIds(options.athletes, squad.collections));
   const athletes = partition(options.athletes, ({ id }) => memberIds.has(id)).flat();
   const list = (
-    <MemberList athletes={athletes} memberIds={squad.athleteIds} onChange={setAthleteIds}>
-      {null}
-    </MemberList>
+    <MemberList athletes={athletes} memberIds={squad.athleteIds} onChange={setAthleteIds} />
   );
   const selectedIds = new Set(squad.athleteIds);
   const firstNames = athletes

@@ -1,6 +1,6 @@
-import { round } from 'es-toolkit';
 import type { IconName } from '@/components/Icon';
 import type { RankingMetric } from '@/domain/ranking';
+import { formatChangePct } from '@/domain/trend';
 import type { Unit, Units } from '@/domain/units';
 
 export interface MetricChoice {
@@ -37,22 +37,15 @@ export const METRIC_DESCRIPTIONS: Record<RankingMetric, MetricDescription> = {
   },
 };
 
-/** Returns "+1.2", "−0.4" or "0.0". */
-function formatChange(changePct: number): string {
-  const magnitude = round(Math.abs(changePct), 1);
-  if (magnitude === 0) return '0.0';
-  return `${changePct > 0 ? '+' : '−'}${magnitude.toFixed(1)}`;
-}
-
 export function getMetricUnit(
   metric: RankingMetric,
   units: Units,
-): Pick<Unit, 'symbol' | 'formatNumber'> {
+): Pick<Unit, 'formatNumber'> & { symbol?: string } {
   return {
     peakSpeed: units.speed,
     powerPerKg: { symbol: 'W/kg', formatNumber: (value: number) => value.toFixed(1) },
     peakForce: units.force,
     time: units.time,
-    change: { symbol: '%', formatNumber: formatChange },
+    change: { formatNumber: formatChangePct },
   }[metric];
 }

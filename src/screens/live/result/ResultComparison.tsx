@@ -20,8 +20,8 @@ interface ResultComparisonProps extends Pick<NoteSubject, 'rep' | 'assessment'> 
 export function ResultComparison({ athleteId, rep, assessment }: ResultComparisonProps): ReactNode {
   const units = useUnits();
   const isCompact = useSizeClass() === 'compact';
-  const profile = useSessionState(({ profiles }) =>
-    profiles.find((item) => item.athleteId === athleteId),
+  const profile = useSessionState(({ profiles, session }) =>
+    session.kind === 'training' ? profiles.find((item) => item.athleteId === athleteId) : undefined,
   );
   const targetSpeedMs = useSessionState(({ targets, focusedLane: { exercise, mode } }) => {
     // A target for a resisted run says nothing about an assisted one.
