@@ -60,9 +60,11 @@ const pressArm = defineAction('pressArm', index, ({ getState, session, model }, 
 
 const startRuns = defineAction(
   'startRuns',
-  fc.constantFrom(5, 60, 400),
+  fc.constantFrom(5, 100, 1000),
   ({ simulator }, sampleCount) => {
-    for (const machine of simulator.machines) machine.startRun({ sampleCount });
+    for (const machine of simulator.machines) {
+      if (machine.state.getValue().isConnected) machine.startRun({ sampleCount });
+    }
   },
 );
 
@@ -76,7 +78,7 @@ const STOP_EVENTS: Record<string, Action> = {
   },
 };
 
-const coachAction = fc.oneof(
+const stopAction = fc.oneof(
   defineAction('stopAll', fc.constantFrom(...Object.keys(STOP_EVENTS)), (context, name) =>
     assertStops(context, context.getState().lanes, () => STOP_EVENTS[name]!(context)),
   ),
@@ -84,6 +86,9 @@ const coachAction = fc.oneof(
     const lane = selectItem(context.getState().lanes, laneIndex);
     assertStops(context, [lane], () => context.session.disarmLane(lane.id));
   }),
+);
+
+const changeAction = fc.oneof(
   defineAction('focusLane', index, ({ session, getState }, laneIndex) =>
     session.focusLane(selectItem(getState().lanes, laneIndex).id),
   ),
@@ -151,7 +156,8 @@ export function repairMachine(context: ModelContext, machineIndex: number) {
 export const action = fc.oneof(
   { arbitrary: pressArm, weight: 5 },
   { arbitrary: startRuns, weight: 4 },
-  { arbitrary: coachAction, weight: 5 },
-  { arbitrary: fault, weight: 3 },
-  { arbitrary: defineAction('repairMachine', index, repairMachine), weight: 1 },
+  { arbitrary: changeAction, weight: 3 },
+  { arbitrary: stopAction, weight: 2 },
+  { arbitrary: fault, weight: 4 },
+  { arbitrary: defineAction('repairMachine', index, repairMachine), weight: 2 },
 );

@@ -22,9 +22,20 @@ const LAYOUTS = [
   { name: 'a synchro pair', machineIds: ['lane-1', 'lane-2'], exercises: [SYNCHRO_SPRINT, SPRINT] },
 ];
 
-/** With a null `delayMillis`, the next action runs before any promise has settled. */
-const step = fc.record({ action, delayMillis: fc.constantFrom(null, 0, 10, 30, 100, 600, 1500) });
-const sequence = fc.array(step, { maxLength: 60, size: 'max' });
+/** A pause of a few microtasks puts the next action between two steps of a promise chain. */
+const pause = fc.oneof(
+  { arbitrary: fc.record({ microtaskCount: fc.nat(12) }), weight: 1 },
+  { arbitrary: fc.record({ delayMillis: fc.constantFrom(0, 10, 30, 100, 600, 1500) }), weight: 2 },
+);
+const sequence = fc.array(fc.tuple(action, pause), { maxLength: 60, size: 'max' });
+
+async function waitForPause(
+  { clock }: ModelContext,
+  { microtaskCount = 0, delayMillis }: { microtaskCount?: number; delayMillis?: number },
+) {
+  for (let index = 0; index < microtaskCount; index += 1) await Promise.resolve();
+  if (delayMillis !== undefined) await clock.advanceTime(delayMillis);
+}
 
 /** Two rounds, because a disconnection that is in progress during the first still completes. */
 async function repairAndStopMachines(context: ModelContext) {
@@ -38,7 +49,8 @@ async function repairAndStopMachines(context: ModelContext) {
 
 it.each(LAYOUTS)(
   'keeps $name safe under random coach actions and link faults',
-  async ({ machineIds, exercises }) => {
+  async (layout) => {
+    const { machineIds, exercises } = layout;
     const property = fc.asyncProperty(
       fc.constantFrom(0, 20),
       sequence,
@@ -46,10 +58,10 @@ it.each(LAYOUTS)(
         const athletes = [AMARA, JONAS, MEI];
         const session = await startTestSession({ athletes, exercises, machineIds, latencyMillis });
         const context = { ...session, model: new SafetyModel(session) };
-        for (const { action: runAction, delayMillis } of steps) {
+        for (const [runAction, stepPause] of steps) {
           const result = runAction(context);
           if (result instanceof Promise) await result;
-          if (delayMillis !== null) await context.clock.advanceTime(delayMillis);
+          await waitForPause(context, stepPause);
           context.model.assertSafeState();
         }
 
@@ -62,7 +74,7 @@ it.each(LAYOUTS)(
       },
     );
     await fc.assert(property, {
-      seed: SEED,
+      seed: SEED + LAYOUTS.indexOf(layout),
       numRuns: Math.ceil(SEQUENCE_COUNT / LAYOUTS.length),
       includeErrorInReport: true,
     });

@@ -30,6 +30,18 @@ describe('Stop', () => {
     expect(listCommands(machineA)).toEqual(['stop', 'configure', 'stop']);
   });
 
+  it('is never followed by Arm, at whichever microtask of arming it is pressed', async () => {
+    const { machineA, machines, session, getLane, clock } = await startTestSession();
+    for (let microtaskCount = 0; microtaskCount < 30; microtaskCount += 1) {
+      session.armLane(getLane().id);
+      for (let index = 0; index < microtaskCount; index += 1) await Promise.resolve();
+      const stopIndex = machineA.commandLog.length;
+      machines.stopAllMachines();
+      await clock.advanceTime(0);
+      expect(listCommands(machineA).slice(stopIndex)).not.toContain('arm');
+    }
+  });
+
   it('removes the load when an unacknowledged Arm is cancelled', async () => {
     const { machineA, session, getLane, pressArm, clock } = await startTestSession();
     machineA.setCommandFault('arm', { kind: 'delay', delayMillis: 500 });
