@@ -10,7 +10,7 @@ import type { ProfileListItem } from '@/database/repositories/ProfileRepository'
 import { useAthlete } from '@/hooks/athleteQueries';
 import { useProfiles } from '@/hooks/profileQueries';
 import { DeletedAthleteState } from '@/screens/athletes/DeletedAthleteState';
-import { useOpenProfileBuilder } from '@/screens/athletes/useOpenProfileBuilder';
+import { useOpenTraining } from '@/screens/history/useOpenTraining';
 import type { ScreenProps } from '@/screens/routes';
 import { ProfileChips, ProfileList } from './ProfileSelectors';
 import { SavedProfile } from './SavedProfile';
@@ -19,7 +19,7 @@ export function ProfileHistoryScreen({ route }: ScreenProps<'ProfileHistory'>): 
   const { athleteId } = route.params;
   const athlete = useAthlete(athleteId).data;
   const profilesQuery = useProfiles(athleteId);
-  const openProfileBuilder = useOpenProfileBuilder();
+  const { openProfileBuilder } = useOpenTraining();
   const isExpanded = useSizeClass() === 'expanded';
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
