@@ -15,7 +15,8 @@ export default defineConfig({
     viewport: WINDOW_SIZES.tablet,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Without a graphics card, software compositing is much cheaper than an emulated GPU.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu-compositing'] },
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import initSqlJs from 'sql.js';
 import { systemClock } from '@/adapters/systemClock';
 import { App } from '@/App';
 import type { AppDependencies } from '@/interfaces/AppDependencies';
@@ -17,6 +18,9 @@ import { advanceTime } from './userActions';
 export const COACH = { email: 'coach@club.example', password: 'correct horse battery' };
 
 const START_TIME = Date.parse('2027-01-08T10:00:00.000Z');
+
+// WebAssembly compiles in real time, which the fake timers of a test would not wait for.
+beforeAll(() => initSqlJs());
 
 afterEach(() => {
   jest.clearAllTimers();
@@ -68,7 +72,10 @@ class TestApp {
     const isConnected = this.network.isConnected.getValue();
     this.network.setConnected(false);
     await advanceTime(0);
+    const crashTime = Date.now();
+    // This also resets the fake clock.
     jest.clearAllTimers();
+    jest.setSystemTime(crashTime);
     this.network = new FaultyNetwork(this.server);
     this.network.setConnected(isConnected);
     this.device = new FakeDevice();
