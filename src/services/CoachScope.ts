@@ -1,3 +1,4 @@
+import { createSerialQueue } from '@/domain/createSerialQueue';
 import type { AppDependencies } from '@/interfaces/AppDependencies';
 import type { Observable } from '@/interfaces/Observable';
 import type { AccountService, AccountState } from './account/AccountService';
@@ -16,7 +17,7 @@ export class CoachScope {
   readonly state: Observable<CoachScopeState> = this.store;
 
   private appliedAccountState: AccountState | null = null;
-  private lastUpdate = Promise.resolve();
+  private readonly runExclusive = createSerialQueue();
 
   constructor(private readonly dependencies: AppDependencies & { account: AccountService }) {
     dependencies.account.state.subscribe(this.scheduleUpdate);
@@ -24,9 +25,9 @@ export class CoachScope {
 
   /** Brings `state` in line with the account after any running update. It retries a failure. */
   readonly scheduleUpdate = (): void => {
-    this.lastUpdate = this.lastUpdate
-      .then(() => this.applyAccountState())
-      .catch((error: unknown) => this.store.setValue({ status: 'failed', error }));
+    this.runExclusive(() => this.applyAccountState()).catch((error: unknown) =>
+      this.store.setValue({ status: 'failed', error }),
+    );
   };
 
   private async applyAccountState(): Promise<void> {
