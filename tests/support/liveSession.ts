@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { Athlete, Exercise } from '@/domain/entities';
+import { REARM_DELAY_MILLIS } from '@/screens/control/ArmButton';
 import { buildAthlete, buildExercise } from './factories';
 import { renderApp, type TestApp } from './renderApp';
 import { advanceTime, applyChange, pressButton, pressControl } from './userActions';
@@ -57,12 +58,12 @@ export async function renderLiveSession(options?: ClubOptions) {
   return { app, machine: app.simulator.getMachine('lane-1'), ...club };
 }
 
-/** Runs the athlete on an armed machine until the rep ends. */
+/** Runs the athlete on an armed machine until the rep ends and Arm is enabled again. */
 export async function completeRun(app: TestApp, { machineId = 'lane-1', ...run }: RunOptions = {}) {
   const machine = app.simulator.getMachine(machineId);
   await applyChange(() => machine.startRun(run));
   while (machine.state.getValue().activity === 'recording') await advanceTime(RUN_POLL_MILLIS);
-  await advanceTime();
+  await advanceTime(REARM_DELAY_MILLIS);
 }
 
 interface RunOptions {

@@ -6,8 +6,8 @@ import type { LaneState } from '@/services/training/sessionState';
 import { STATUS_BADGES } from './laneText';
 import { useTrainingSession } from './SessionContext';
 
-/** Keeps the second tap of a double tap on "Armed" from arming the lane again. */
-const REARM_DELAY_MILLIS = 600;
+/** Keeps a tap that was aimed at "Armed" from arming again when the lane has just disarmed. */
+export const REARM_DELAY_MILLIS = 600;
 
 interface ArmButtonProps extends Pick<ButtonProps, 'style' | 'isLarge'> {
   lane: LaneState;
@@ -19,11 +19,13 @@ export function ArmButton({ lane, ...buttonProps }: ArmButtonProps): ReactNode {
   const session = useTrainingSession();
   const [isRearmDelayed, setIsRearmDelayed] = useState(false);
   const { status, athlete } = lane;
+  const isArmed = status === 'armed' || status === 'recording';
+  if (isArmed && !isRearmDelayed) setIsRearmDelayed(true);
 
   useEffect(() => {
-    if (!isRearmDelayed) return undefined;
+    if (isArmed || !isRearmDelayed) return undefined;
     return clock.setTimeout(() => setIsRearmDelayed(false), REARM_DELAY_MILLIS);
-  }, [clock, isRearmDelayed]);
+  }, [clock, isArmed, isRearmDelayed]);
 
   function armLane(): void {
     session.armLane(lane.id);
@@ -33,11 +35,10 @@ export function ArmButton({ lane, ...buttonProps }: ArmButtonProps): ReactNode {
   function disarmLane(): void {
     session.disarmLane(lane.id);
     device.playHaptic('warning');
-    setIsRearmDelayed(true);
   }
 
   // The keys differ so that a press which began on "Armed" cannot end on Arm when the rep finishes.
-  if (status === 'armed' || status === 'recording') {
+  if (isArmed) {
     return (
       <Button
         key="disarm"
