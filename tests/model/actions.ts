@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isRepInProgress } from '@/domain/controlStatus';
 import type { LaneState } from '@/services/training/sessionState';
 import type { SimulatedMachine } from '@dev/simulator/SimulatedMachine';
