@@ -2,6 +2,7 @@ import { byteLength, fromByteArray, toByteArray } from 'base64-js';
 import type { ApiChange } from '@/api/apiTypes';
 import type { Change } from '@/database/repositories/syncChanges';
 import type { Clock } from '@/interfaces/Clock';
+import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 
 /** A multiple of 3, so that the base64 of consecutive chunks can be concatenated. */
 const CHUNK_BYTES = 6144;
@@ -66,7 +67,7 @@ export class ChangeCodec {
 
   private async yieldIfSliceExpired(): Promise<void> {
     if (this.clock.now() - this.sliceStartedAt < MAX_SLICE_MILLIS) return;
-    await new Promise<void>((resolve) => this.clock.setTimeout(resolve, 0));
+    await yieldToEventLoop(this.clock);
     this.sliceStartedAt = this.clock.now();
   }
 }
