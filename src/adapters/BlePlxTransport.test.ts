@@ -156,6 +156,14 @@ describe('connect', () => {
     expect(nativeState.connectedIds.size).toBe(0);
   });
 
+  it('recovers on iOS from a device that was left connected', async () => {
+    setPlatform('ios');
+    nativeState.connectedIds.add('first');
+    await expect(transport.connect(request)).rejects.toMatchObject({ code: 'connectionFailed' });
+
+    await expect(transport.connect(request)).resolves.toBeDefined();
+  });
+
   it('maps the cancellation that ends a timed-out attempt to connectionFailed', async () => {
     bleModule.connectToDevice.mockRejectedValueOnce(createNativeError('OperationCancelled'));
 

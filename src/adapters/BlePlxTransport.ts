@@ -74,6 +74,7 @@ export class BlePlxTransport implements BleTransport {
 
   async connect(request: ConnectionRequest): Promise<BleConnection> {
     const { deviceId } = request;
+    const manager = this.getManager();
     await this.waitForRadioState();
     // Android disconnects a connected device first. Doing so here, and waiting, keeps the end of
     // the previous connection from being taken for the end of this one.
@@ -81,13 +82,14 @@ export class BlePlxTransport implements BleTransport {
 
     let connection: BlePlxConnection | undefined;
     try {
-      await this.getManager().connectToDevice(deviceId, { timeout: CONNECTION_TIMEOUT_MILLIS });
-      connection = new BlePlxConnection(this.getManager(), request);
+      await manager.connectToDevice(deviceId, { timeout: CONNECTION_TIMEOUT_MILLIS });
+      connection = new BlePlxConnection(manager, request);
       this.connections.set(deviceId, connection);
       await this.prepareConnection(request);
       return connection;
     } catch (error) {
-      await connection?.disconnect();
+      // A device left connected natively would fail every later attempt on iOS.
+      await (connection?.disconnect() ?? manager.cancelDeviceConnection(deviceId).catch(noop));
       throw toMachineError(error, 'connectionFailed');
     }
   }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { encodeSamplePacket, encodeStatusPacket } from '@dev/simulator/machineCodec';
 import { NotificationFilter } from './NotificationFilter';
 
@@ -89,6 +89,17 @@ it('drops the samples of an earlier Arm', () => {
   sendSamples(2, [0], 1);
 
   expect(getIndices()).toEqual([]);
+});
+
+it('accepts a status after half a sequence cycle of ignored samples', () => {
+  const { sendStatus, sendSamples, getActivities } = createArmedFilter();
+  sendStatus(1, 'idle');
+  sendSamples(20_000, [0]);
+  sendSamples(40_000, [1]);
+
+  sendStatus(40_001, 'armed', 2);
+
+  expect(getActivities()).toEqual(['armed', 'idle', 'armed']);
 });
 
 it('restarts time for the next rep', () => {

@@ -20,10 +20,9 @@ export class NotificationFilter {
 
   handleSamplePacket(bytes: Uint8Array): void {
     const packet = decodeSamplePacket(bytes);
-    if (!packet) return;
+    if (!packet || !this.acceptSequenceNumber(packet.sequenceNumber)) return;
     const { armId } = packet;
     if (armId !== this.status?.armId || this.status.activity === 'idle') return;
-    if (!this.acceptSequenceNumber(packet.sequenceNumber)) return;
     // Samples prove that the rep has started, even if the status that said so is missing.
     if (this.status.activity === 'armed') this.reportStatus('recording', armId);
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { PacketLayout } from './PacketLayout';
 
 it('packs scaled fields in little-endian order, followed by the payload', () => {

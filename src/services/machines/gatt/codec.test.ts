@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CATEGORIES, DIRECTIONS, MACHINE_TYPES, MODES } from '@/domain/entities';
 import { FIELD_LIMITS } from '@/domain/fieldLimits';
 import { MACHINE_LIMITS } from '@dev/simulator/machineCatalog';
