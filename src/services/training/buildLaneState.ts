@@ -9,8 +9,7 @@ function getDisplayedPlan(lane: Lane, context: SessionContext): LanePlan {
   const { confirmedSettings } = lane.controller.state.getValue();
   if (!confirmedSettings) return { ...fixedPlan, loadKg: null };
   const { loadKg, maxSpeedMs } = confirmedSettings;
-  const loadSource = loadKg === fixedPlan.loadKg ? fixedPlan.loadSource : null;
-  return { ...fixedPlan, loadKg, loadSource, speedLimitMs: maxSpeedMs };
+  return { ...fixedPlan, loadKg, speedLimitMs: maxSpeedMs };
 }
 
 function getCurrentResult({ lastResult }: Lane, { data }: SessionContext): LaneResult | null {
