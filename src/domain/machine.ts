@@ -58,8 +58,6 @@ export interface MachineSummary {
   type: MachineType;
   /** False for a newer-generation machine. */
   isSupported: boolean;
-  /** Whether the latest scan found it. */
-  isNearby: boolean;
   status: ConnectionStatus;
   label: MachineLabel | null;
   firmware: string | null;

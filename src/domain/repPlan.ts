@@ -45,7 +45,7 @@ interface ModeParameters {
   variableCurve: VariableCurve | null;
 }
 
-export interface RepPlan extends ModeParameters {
+interface RepPlan extends ModeParameters {
   load: PlannedLoad;
   problem: PlanProblem | null;
   /** What Arm sends. Null if there is a `problem` or no machine. */

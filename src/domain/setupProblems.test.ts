@@ -7,7 +7,6 @@ const MACHINE_A: MachineSummary = {
   name: 'Lane 1',
   type: 'sprint',
   isSupported: true,
-  isNearby: true,
   status: 'connected',
   label: 'A',
   firmware: null,

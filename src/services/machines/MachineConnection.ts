@@ -15,7 +15,7 @@ import { MachineDriver } from './MachineDriver';
 const FIRST_RECONNECT_DELAY_MILLIS = 1000;
 const MAX_RECONNECT_DELAY_MILLIS = 8000;
 
-export interface ConnectionState {
+interface ConnectionState {
   status: ConnectionStatus;
   /** Read on the latest connection. It is kept after a link loss, for display only. */
   description: MachineDescription | null;

@@ -10,7 +10,7 @@ const MAX_STOP_RETRY_COUNT = 3;
 
 export type RepEvent = Extract<MachineEvent, { armId: number }>;
 
-export interface DriverState {
+interface DriverState {
   /** True from the moment Arm is written until the machine confirms that it is disarmed. */
   mayBeLoaded: boolean;
   /** A Stop was written on the current link and is not acknowledged yet. */

@@ -21,7 +21,7 @@ import { MachineController } from './MachineController';
 import { MachineScanner, type ScanState } from './MachineScanner';
 import { summarizeMachines } from './summarizeMachines';
 
-export interface RegistryState extends Omit<ScanState, 'discoveredMachines'> {
+interface RegistryState extends Omit<ScanState, 'discoveredMachines'> {
   machines: MachineSummary[];
   /** The machines that failed to confirm a Stop, or lost their link under load. */
   unconfirmedStopMachineIds: string[];

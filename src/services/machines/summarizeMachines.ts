@@ -26,7 +26,6 @@ export function summarizeMachines(sources: MachineSources): MachineSummary[] {
       type,
       isSupported,
       status,
-      isNearby: discoveredMachines.some((machine) => machine.id === id),
       label: remembered?.label ?? null,
       firmware: description?.firmware ?? remembered?.firmware ?? null,
       lastSeen: remembered?.lastSeen ?? null,

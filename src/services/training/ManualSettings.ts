@@ -2,7 +2,7 @@ import type { Mode } from '@/domain/entities';
 import type { VariableCurve } from '@/domain/load';
 import type { RepPlanInput } from '@/domain/repPlan';
 
-export interface SettingsScope {
+interface SettingsScope {
   athleteId: string;
   exerciseId: string;
   mode: Mode;

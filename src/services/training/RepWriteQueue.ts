@@ -1,4 +1,5 @@
 import { noop, omit } from 'es-toolkit';
+import { createSerialQueue } from '@/domain/createSerialQueue';
 import type { Rep, RepWithSamples } from '@/domain/entities';
 import type { CancelTimer, Clock } from '@/interfaces/Clock';
 
@@ -14,7 +15,7 @@ interface Dependencies {
 export class RepWriteQueue {
   private readonly queue: RepWithSamples[] = [];
   private hasFailed = false;
-  private lastFlush: Promise<void> = Promise.resolve();
+  private readonly runExclusive = createSerialQueue();
   private cancelRetry: CancelTimer = noop;
   private isDisposed = false;
 
@@ -35,8 +36,7 @@ export class RepWriteQueue {
 
   /** Resolves once every queued rep is stored, and rejects if a write fails. */
   flushReps(): Promise<void> {
-    this.lastFlush = this.lastFlush.catch(noop).then(() => this.writeReps());
-    return this.lastFlush;
+    return this.runExclusive(() => this.writeReps());
   }
 
   dispose(): void {

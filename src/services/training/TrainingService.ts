@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { compact, difference, noop, uniq, xor } from 'es-toolkit';
+import { createSerialQueue } from '@/domain/createSerialQueue';
 import { toTimestamp } from '@/domain/dates';
 import type { Session } from '@/domain/entities';
 import { PROFILE_EXERCISE } from '@/domain/profileExercise';
@@ -17,14 +18,14 @@ import {
 import { type RecordDependencies, SessionRecords } from './SessionRecords';
 import { TrainingSession } from './TrainingSession';
 
-export interface TrainingState {
+interface TrainingState {
   /** The running training session, whether its screen is open or minimised. */
   currentSession: TrainingSession | null;
   /** The training session that this tablet was running when the app last closed. */
   resumableSession: Session | null;
 }
 
-export interface SessionRequest extends Pick<Session, 'name' | 'athleteIds' | 'exerciseIds'> {
+interface SessionRequest extends Pick<Session, 'name' | 'athleteIds' | 'exerciseIds'> {
   machineIds: string[];
 }
 
@@ -50,7 +51,7 @@ export class TrainingService {
   private readonly guard: ControlScreenGuard;
   private readonly unsubscribe: Unsubscribe;
   private profileSession: TrainingSession | null = null;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly runExclusive = createSerialQueue();
 
   constructor(private readonly dependencies: Dependencies) {
     this.guard = new ControlScreenGuard(dependencies);
@@ -155,12 +156,6 @@ export class TrainingService {
     const sessions = compact([this.store.getValue().currentSession, this.profileSession]);
     await Promise.allSettled(sessions.map((session) => session.close()));
     for (const session of sessions) session.dispose();
-  }
-
-  private runExclusive<T>(task: () => Promise<T>): Promise<T> {
-    const operation = this.lastOperation.then(task);
-    this.lastOperation = operation.catch(noop);
-    return operation;
   }
 
   private buildRecord(
