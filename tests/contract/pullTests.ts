@@ -40,6 +40,17 @@ export function definePullTests(context: ContractContext) {
     expect(await context.client.pullChanges()).toEqual([upsert]);
   });
 
+  it('misses no record of two writers that push during the pulls', async () => {
+    const { client } = context;
+    const pulledChanges = [];
+    for (let roundIndex = 0; roundIndex < 20; roundIndex++) {
+      const pushes = [client.pushItems(buildRepUpsert()), client.pushItems(buildRepUpsert())];
+      pulledChanges.push(...(await client.pullChanges()));
+      await Promise.all(pushes);
+    }
+    expect([...pulledChanges, ...(await client.pullChanges())]).toHaveLength(40);
+  });
+
   it('ends a page at 512 KB', async () => {
     await context.client.pushItems(...[160_000, 160_000, 160_000].map(buildLargeRepUpsert));
     const pages = [await context.client.pullPage(), await context.client.pullPage()];

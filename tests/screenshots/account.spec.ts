@@ -53,11 +53,12 @@ test('subscription', async ({ page, coach }) => {
   await captureScreen(page, 'subscription-lapsed');
 
   await runServerCli(getDatabaseUrl(), [...cliArguments, '--active']);
-  await pressButton(page, 'Check again');
+  await pressButton(page, 'Check');
   await getText(page, 'Your subscription is active').waitFor();
   await page.route('**/subscription', (route) => route.abort());
+  await page.goto('about:blank');
   await page.clock.setSystemTime(Date.now() + 12 * millisecondsInDay);
-  await page.reload();
+  await page.goto('/');
   await captureWhenVisible(page, 'Go online within 2 days', 'subscription-grace');
 });
 

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
-import { systemClock } from '@/adapters/systemClock';
 import { buildAthlete } from '@tests/support/factories';
 import { COACH, renderApp } from '@tests/support/renderApp';
 import { submitSignIn } from '@tests/support/submitSignIn';
@@ -115,7 +114,7 @@ describe('a lapsed subscription', () => {
     await renderApp({ subscriptionActive: false });
     await pressButton('View history');
     expect(await findSelectedTab('Sessions')).toBeVisible();
-    expect(screen.getByText('Your subscription has ended')).toBeVisible();
+    expect(screen.getByText('Subscription ended')).toBeVisible();
   });
 
   it('is reported again on Retry', async () => {
@@ -143,12 +142,10 @@ describe('a lapsed subscription', () => {
 
 describe('an offline launch', () => {
   async function relaunchOffline(elapsedDays) {
-    let elapsedMillis = 0;
-    const clock = { ...systemClock, now: () => Date.now() + elapsedMillis };
-    const app = await renderApp({ dependencies: { clock } });
+    const app = await renderApp();
     await applyChange(() => app.repositories.athletes.createAthlete(buildAthlete()));
     await applyChange(() => app.network.setConnected(false));
-    elapsedMillis = elapsedDays * millisecondsInDay;
+    jest.setSystemTime(Date.now() + elapsedDays * millisecondsInDay);
     await app.restart();
   }
 

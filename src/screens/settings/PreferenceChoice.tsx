@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Flex';
 import { type Option, SegmentedControl } from '@/components/forms/SegmentedControl';
@@ -9,6 +9,9 @@ import { SPACING } from '@/constants/layout';
 import { usePreferences } from '@/hooks/usePreferences';
 import type { Preferences } from '@/services/PreferencesService';
 import { useUpdatePreferences } from './useUpdatePreferences';
+
+const TITLE_WIDTH = 124;
+const CONTROL_WIDTH = 190;
 
 type ChoiceName = Exclude<keyof Preferences, 'speaksResults'>;
 
@@ -26,11 +29,12 @@ export function PreferenceChoice<Name extends ChoiceName>({
   icon,
   options,
 }: PreferenceChoiceProps<Name>): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const preferences = usePreferences();
   const updatePreferences = useUpdatePreferences();
   return (
     <Row wrap gap="sm" style={styles.row}>
-      <Row gap="md" style={styles.title}>
+      <Row gap="md" style={[styles.title, { flexBasis: TITLE_WIDTH * fontScale }]}>
         <RoundIcon name={icon} />
         <AppText variant="label">{title}</AppText>
       </Row>
@@ -39,7 +43,7 @@ export function PreferenceChoice<Name extends ChoiceName>({
         options={options}
         value={preferences[name]}
         onChange={(value) => updatePreferences({ [name]: value })}
-        style={styles.control}
+        style={[styles.control, { flexBasis: CONTROL_WIDTH * fontScale }]}
       />
     </Row>
   );
@@ -47,6 +51,6 @@ export function PreferenceChoice<Name extends ChoiceName>({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm },
-  title: { minWidth: 124 },
-  control: { flexGrow: 1, minWidth: 190 },
+  title: { flexGrow: 2, flexShrink: 1 },
+  control: { flexGrow: 1, flexShrink: 1 },
 });

@@ -12,13 +12,13 @@ import { DisplayCard } from './DisplayCard';
 import { UnitsCard } from './UnitsCard';
 
 export function SettingsScreen(): ReactNode {
-  const isCompact = useSizeClass() === 'compact';
-  const Columns = isCompact ? Column : Row;
-  const columnFlex = isCompact ? undefined : 1;
+  const isSingleColumn = useSizeClass() !== 'expanded';
+  const Columns = isSingleColumn ? Column : Row;
+  const columnFlex = isSingleColumn ? undefined : 1;
   return (
     <Screen>
       <ScreenHeader title="Settings" />
-      <ScrollContent>
+      <ScrollContent isNarrow={isSingleColumn}>
         <Columns gap="md" align="stretch">
           <Column flex={columnFlex} gap="md">
             <AccountCard />

@@ -8,5 +8,5 @@ import { useSubscriptionCheck } from './useSubscriptionCheck';
 export function SubscriptionBanner(): ReactNode {
   const notice = getSubscriptionNotice(useObservable(useCoachServices().subscription.state));
   const check = useSubscriptionCheck();
-  return notice && <Banner {...notice} actions={[{ label: 'Check again', onPress: check.run }]} />;
+  return notice && <Banner {...notice} actions={[{ label: 'Check', onPress: check.run }]} />;
 }

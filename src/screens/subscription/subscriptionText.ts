@@ -17,7 +17,7 @@ export function getSubscriptionNotice(state: SubscriptionState): SubscriptionNot
     case 'graceEnding':
       return {
         title: `Go online within ${formatCount(state.remainingGraceDays, 'day')}`,
-        message: 'Towline needs to check your subscription so you can keep starting sessions.',
+        message: 'Your subscription needs a check to keep sessions available.',
       };
     case 'graceExpired':
       return {
@@ -32,8 +32,8 @@ export function getSubscriptionNotice(state: SubscriptionState): SubscriptionNot
       };
     case 'lapsed':
       return {
-        title: 'Your subscription has ended',
-        message: 'Renew your subscription to start sessions and build profiles.',
+        title: 'Subscription ended',
+        message: 'Renew it to start sessions and build profiles.',
       };
   }
 }

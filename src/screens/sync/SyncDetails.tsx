@@ -24,6 +24,7 @@ export function SyncDetails(): ReactNode {
   const { refreshing: isSyncing, onRefresh: syncNow } = usePullToRefresh();
   const { icon, tone, title, message } = describeSyncStatus(state);
   const { lastSyncedAt, pendingCount, rejectedCount, conflictingEpoch } = state;
+  const changeCount = pendingCount + rejectedCount;
   const lastBackupText =
     lastSyncedAt && `${formatDay(lastSyncedAt, now)}, ${formatTimeOfDay(lastSyncedAt)}`;
 
@@ -42,7 +43,7 @@ export function SyncDetails(): ReactNode {
         <DetailRow label="Last backup" value={lastBackupText ?? 'Not yet'} />
         <DetailRow
           label="Not backed up yet"
-          value={pendingCount > 0 ? formatCount(pendingCount, 'change') : 'Nothing waiting'}
+          value={changeCount > 0 ? formatCount(changeCount, 'change') : 'Nothing'}
         />
         {rejectedCount > 0 && <RejectionList />}
       </DividedList>

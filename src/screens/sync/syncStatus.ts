@@ -36,6 +36,15 @@ export function describeSyncStatus(state: SyncState): SyncStatus {
       message: 'Nothing is lost: everything is still saved on this device.',
     };
   }
+  if (failure?.kind === 'storage' || failure?.kind === 'signedOut') {
+    return {
+      icon: 'alert-circle',
+      tone: 'danger',
+      labels: ['Not synced'],
+      title: 'Backup has stopped',
+      message: describeFailure(failure),
+    };
+  }
   if (failure) {
     return {
       icon: 'cloud-offline',

@@ -1,9 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { attemptAsync, Mutex } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit';
 import type { ApiSchemas, Coach } from '@/api/apiTypes';
 import { AuthApi } from '@/api/AuthApi';
 import { CoachApi } from '@/api/CoachApi';
 import { HttpClient } from '@/api/HttpClient';
+import { createSerialQueue } from '@/domain/createSerialQueue';
 import type { KeyValueStore } from '@/interfaces/KeyValueStore';
 import type { Network } from '@/interfaces/Network';
 import type { Observable, Unsubscribe } from '@/interfaces/Observable';
@@ -40,7 +41,8 @@ export class AccountService {
 
   private readonly http: HttpClient;
   private readonly authApi: AuthApi;
-  private readonly storageMutex = new Mutex();
+  /** Runs updates one at a time, so that a slow refresh cannot store a token after a sign-out. */
+  private readonly updateStorage = createSerialQueue();
   private readonly stopRefreshing: Unsubscribe;
   private credentials: Credentials | null = null;
 
@@ -140,11 +142,5 @@ export class AccountService {
       await this.dependencies.tokenStore.writeToken(token);
       this.credentials = { ...credentials, token };
     });
-  }
-
-  /** Runs updates one at a time, so that a slow refresh cannot store a token after a sign-out. */
-  private async updateStorage(update: () => Promise<void>): Promise<void> {
-    await this.storageMutex.acquire();
-    await update().finally(() => this.storageMutex.release());
   }
 }
