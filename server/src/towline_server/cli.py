@@ -110,6 +110,8 @@ def serve_api(
         host=host,
         port=port,
         workers=workers,
+        # The reverse proxy logs requests.
+        access_log=False,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
     )
 

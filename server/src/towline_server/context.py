@@ -17,6 +17,7 @@ from towline_server.sync.notifications import ChangeListener
 class AppContext:
     jwt_secret: SecretStr
     engine: Engine
+    # Each of its transactions reads all tables from one snapshot.
     snapshot_engine: Engine
     session_factory: SessionFactory
     mailer: Mailer

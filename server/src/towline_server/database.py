@@ -1,9 +1,9 @@
 """PostgreSQL connections and schema migration."""
 
 import zlib
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
-from typing import Any
+from typing import cast
 
 import psycopg
 from alembic import command
@@ -11,7 +11,9 @@ from alembic.config import Config
 from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from psycopg.conninfo import make_conninfo
+from psycopg.rows import DictRow, dict_row
 from sqlalchemy import URL, Connection, Engine, create_engine, exc, func, make_url, select
+from sqlalchemy.engine.interfaces import IsolationLevel
 from sqlalchemy.orm import Session, sessionmaker
 
 POOL_SIZE = 8
@@ -19,7 +21,12 @@ POOL_SIZE = 8
 # Without these, a host that drops packets blocks a connection attempt or a LISTEN for hours.
 CONNECTION_DEFAULTS = {"connect_timeout": "5", "keepalives_idle": "30", "keepalives_interval": "5"}
 
-DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
+DATABASE_UNAVAILABLE_ERRORS = (
+    exc.OperationalError,
+    exc.InterfaceError,
+    exc.TimeoutError,
+    psycopg.OperationalError,
+)
 
 SessionFactory = sessionmaker[Session]
 
@@ -44,34 +51,32 @@ def get_conninfo(database_url: str) -> str:
     )
 
 
-def create_database_engine(database_url: str, **options: Any) -> Engine:
+def create_database_engine(
+    database_url: str, isolation_level: IsolationLevel = "READ COMMITTED"
+) -> Engine:
     return create_engine(
         parse_database_url(database_url),
         pool_size=POOL_SIZE,
         max_overflow=0,
+        # Reuses the connection that has the statements prepared already.
+        pool_use_lifo=True,
         # Replaces the connections that a PostgreSQL restart closed.
         pool_pre_ping=True,
         # Keeps athlete names and password hashes out of logged exceptions.
         hide_parameters=True,
-        **options,
+        isolation_level=isolation_level,
     )
 
 
-class BinaryCursor(psycopg.Cursor[Any]):
-    """Receives results in binary. The default text format sends a blob as hexadecimal."""
+def execute_sql(
+    connection: Connection, sql: str, parameters: Mapping[str, object]
+) -> psycopg.Cursor[DictRow]:
+    """Execute `sql` in the transaction of `connection`, with results in binary.
 
-    def __init__(self, *arguments: Any, **options: Any) -> None:
-        super().__init__(*arguments, **options)
-        self.format = psycopg.pq.Format.BINARY
-
-
-def create_snapshot_engine(database_url: str) -> Engine:
-    """Return the engine for pulls: each transaction reads all tables from one snapshot."""
-    return create_database_engine(
-        database_url,
-        isolation_level="REPEATABLE READ",
-        connect_args={"cursor_factory": BinaryCursor},
-    )
+    SQLAlchemy's cursors use the text format, which sends a blob as hexadecimal, at twice its size.
+    """
+    driver_connection = cast(psycopg.Connection, connection.connection.driver_connection)
+    return driver_connection.cursor(binary=True, row_factory=dict_row).execute(sql, parameters)
 
 
 def create_session_factory(engine: Engine) -> SessionFactory:

@@ -12,7 +12,6 @@ from towline_server.context import AppContext
 from towline_server.database import (
     create_database_engine,
     create_session_factory,
-    create_snapshot_engine,
 )
 from towline_server.errors import add_error_handlers
 from towline_server.health import router as health_router
@@ -31,7 +30,7 @@ async def open_context(settings: Settings, mailer: Mailer | None) -> AsyncIterat
     context = AppContext(
         jwt_secret=settings.jwt_secret,
         engine=engine,
-        snapshot_engine=create_snapshot_engine(settings.database_url),
+        snapshot_engine=create_database_engine(settings.database_url, "REPEATABLE READ"),
         session_factory=create_session_factory(engine),
         mailer=mailer or SmtpMailer(settings),
         change_listener=ChangeListener(settings.database_url),

@@ -7,10 +7,10 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import Connection, bindparam, select
+from sqlalchemy import Connection
 
+from towline_server.database import execute_sql
 from towline_server.errors import ApiError, ErrorCode
-from towline_server.models import Coach
 
 ALGORITHM = "HS256"
 AUDIENCE = "towline"
@@ -34,8 +34,7 @@ class CoachState(NamedTuple):
     purge_pending: bool
 
 
-SELECT_COACH = select(*Coach.__table__.c[CoachState._fields]).filter_by(id=bindparam("coach_id"))
-SELECT_COACH_FOR_UPDATE = SELECT_COACH.with_for_update()
+SELECT_COACH = f"SELECT {', '.join(CoachState._fields)} FROM coaches WHERE id = %(coach_id)s"
 
 
 class InvalidTokenError(ApiError):
@@ -75,8 +74,8 @@ def load_coach(
     connection: Connection, claims: TokenClaims, *, for_update: bool = False
 ) -> CoachState:
     """Return the coach that `claims` names, unless the token has been revoked."""
-    query = SELECT_COACH_FOR_UPDATE if for_update else SELECT_COACH
-    row = connection.execute(query, {"coach_id": claims.coach_id}).first()
-    if row is None or row.token_version != claims.token_version:
+    sql = f"{SELECT_COACH} FOR UPDATE" if for_update else SELECT_COACH
+    row = execute_sql(connection, sql, {"coach_id": claims.coach_id}).fetchone()
+    if row is None or row["token_version"] != claims.token_version:
         raise InvalidTokenError
-    return CoachState(*row)
+    return CoachState(**row)

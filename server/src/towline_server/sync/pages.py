@@ -6,6 +6,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import Column, Connection, DateTime, Table, Uuid
 
 from towline_server.auth.tokens import CoachState
+from towline_server.database import execute_sql
 from towline_server.sync.tables import RECORD_TABLES, get_payload_columns
 
 MAX_PAGE_BYTES = 512 * 1024
@@ -28,7 +29,7 @@ def build_bounds_query() -> str:
     selects.append(f"SELECT NULL, coach_id, revision, {CHANGE_ENVELOPE_BYTES} FROM tombstones")
     # `total = size_bytes` admits a first record that exceeds a page by itself.
     return f"""
-        SELECT entity, max(revision)
+        SELECT entity, max(revision) AS last_revision
         FROM (
             SELECT *, sum(size_bytes) OVER (ORDER BY revision ROWS UNBOUNDED PRECEDING) AS total
             FROM ({" UNION ALL ".join(selects)}) AS changes (entity, coach_id, revision, size_bytes)
@@ -63,16 +64,14 @@ SELECT_DELETIONS = f"""
 
 
 def fetch_rows_by_revision(connection: Connection, sql: str, parameters: Json) -> dict[int, Json]:
-    result = connection.exec_driver_sql(sql, parameters)
-    _, *names = result.keys()
-    return {revision: dict(zip(names, values, strict=True)) for revision, *values in result.all()}
+    return {row.pop("revision"): row for row in execute_sql(connection, sql, parameters).fetchall()}
 
 
 def read_range(connection: Connection, revision_range: Json) -> dict[int, Json]:
     """Return as many of the first changes in `revision_range` as fit in a page, by revision."""
     changes: dict[int, Json] = {}
-    for entity, last_revision in connection.exec_driver_sql(SELECT_BOUNDS, revision_range).all():
-        parameters = {**revision_range, "until": last_revision}
+    for bound in execute_sql(connection, SELECT_BOUNDS, revision_range):
+        entity, parameters = bound["entity"], {**revision_range, "until": bound["last_revision"]}
         if entity is None:
             changes |= fetch_rows_by_revision(connection, SELECT_DELETIONS, parameters)
         else:

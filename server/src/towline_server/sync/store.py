@@ -3,14 +3,16 @@
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
 from itertools import accumulate
-from typing import Any
 from uuid import UUID
 
 import msgspec
+from psycopg import Cursor
+from psycopg.rows import DictRow
 from pydantic import BaseModel
-from sqlalchemy import Connection, CursorResult
+from sqlalchemy import Connection
 
 from towline_server.auth.tokens import CoachState
+from towline_server.database import execute_sql
 from towline_server.sync import statements
 from towline_server.sync.changes import UPSERT_ADAPTER, Entity, RecordKey
 from towline_server.sync.pages import CHANGE_ENVELOPE_BYTES
@@ -52,13 +54,13 @@ class RecordStore:
 
     def find_tombstones(self, keys: Iterable[RecordKey]) -> set[RecordKey]:
         rows = self._execute_sql(statements.SELECT_TOMBSTONES, ids=[key.id for key in keys])
-        return {RecordKey(row.entity, row.id) for row in rows}
+        return {RecordKey(row["entity"], row["id"]) for row in rows}
 
     def load_payloads_without_samples(self, keys: Iterable[RecordKey]) -> dict[RecordKey, Payload]:
         payloads: dict[RecordKey, Payload] = {}
         for entity, ids in group_ids_by_entity(keys).items():
             sql = statements.build_select_without_samples(RECORD_TABLES[entity])
-            for row in self._execute_sql(sql, ids=ids).mappings():
+            for row in self._execute_sql(sql, ids=ids):
                 payload = {**row, "samples": b""}
                 upsert = UPSERT_ADAPTER.validate_python(
                     {"entity": entity, "entity_id": row["id"], "op": "upsert", "payload": payload}
@@ -98,7 +100,7 @@ class RecordStore:
         if athlete_ids := ids_by_entity.get("athlete"):
             for entity in ATHLETE_CHILD_ENTITIES:
                 sql = statements.build_delete_by_athlete(RECORD_TABLES[entity])
-                if child_ids := list(self._execute_sql(sql, ids=athlete_ids).scalars()):
+                if child_ids := [row["id"] for row in self._execute_sql(sql, ids=athlete_ids)]:
                     self._insert_tombstones(entity, child_ids)
 
     def publish_revision(self) -> None:
@@ -110,7 +112,6 @@ class RecordStore:
         self._execute_sql(statements.INSERT_TOMBSTONES, entity=entity, ids=ids)
         self._revision += len(ids)
 
-    def _execute_sql(self, sql: str, **parameters: object) -> CursorResult[*tuple[Any, ...]]:
-        return self._connection.exec_driver_sql(
-            sql, {"coach_id": self._coach.id, "revision": self._revision, **parameters}
-        )
+    def _execute_sql(self, sql: str, **parameters: object) -> Cursor[DictRow]:
+        parameters.update(coach_id=self._coach.id, revision=self._revision)
+        return execute_sql(self._connection, sql, parameters)
