@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { FileExchange, PickedFile } from '@/interfaces/FileExchange';
 
 function downloadBlob(fileName: string, blob: Blob): void {
@@ -18,6 +19,9 @@ function toPickedFile(file: File): PickedFile {
 
 /** Picks with a file input and shares by downloading. */
 export const browserFileExchange: FileExchange = {
+  // A download leaves no copy in the app.
+  deleteCachedFiles: noop,
+
   pickFile() {
     return new Promise((resolve) => {
       const input = document.createElement('input');

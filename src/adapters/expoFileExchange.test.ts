@@ -38,6 +38,14 @@ test('deletes the previous export', async () => {
   expect(firstFile.exists).toBe(false);
 });
 
+test('deletes the last export on request', async () => {
+  await expoFileExchange.shareCsv('reps.csv', async (appendText) => appendText('a'));
+
+  expoFileExchange.deleteCachedFiles();
+
+  expect(getSharedFile().exists).toBe(false);
+});
+
 test('keeps an export intact while another one runs', async () => {
   await expoFileExchange.shareCsv('reps.csv', async (appendText) => {
     appendText('a');

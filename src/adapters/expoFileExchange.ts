@@ -4,6 +4,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { FileExchange } from '@/interfaces/FileExchange';
 
+const DIRECTORY_NAME = 'exchange';
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 const CSV_TYPE = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
 const PDF_TYPE = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
@@ -11,14 +12,18 @@ const PDF_TYPE = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
 let startedCount = 0;
 let finishedCount = 0;
 
+function deleteCachedFiles(): void {
+  const directory = new Directory(Paths.cache, DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
+}
+
 /**
  * Runs `task` with an unused location for `fileName` in the cache. The file is deleted by a later
  * call, not by this one: on Android the receiving app reads it after `shareAsync` resolves.
  */
 async function runWithCacheFile<T>(fileName: string, task: (file: File) => Promise<T>): Promise<T> {
-  const rootDirectory = new Directory(Paths.cache, 'exchange');
-  if (startedCount === finishedCount && rootDirectory.exists) rootDirectory.delete();
-  const directory = new Directory(rootDirectory, String(startedCount));
+  if (startedCount === finishedCount) deleteCachedFiles();
+  const directory = new Directory(Paths.cache, DIRECTORY_NAME, String(startedCount));
   directory.create({ intermediates: true });
   startedCount++;
   try {
@@ -29,6 +34,8 @@ async function runWithCacheFile<T>(fileName: string, task: (file: File) => Promi
 }
 
 export const expoFileExchange: FileExchange = {
+  deleteCachedFiles,
+
   async pickFile() {
     // No type filter: Android providers label CSV files with many different MIME types.
     const asset = (await getDocumentAsync()).assets?.[0];

@@ -16,10 +16,13 @@ interface CardGridProps<Item> extends Pick<
 
 /** A virtualised grid that fills its parent, with one to three columns by window width. */
 export function CardGrid<Item>({ renderCard, ...listProps }: CardGridProps<Item>): ReactNode {
+  const columnCount = COLUMN_COUNTS[useSizeClass()];
   return (
     <View style={styles.grid}>
       <FlashList
-        numColumns={COLUMN_COUNTS[useSizeClass()]}
+        // FlashList keeps the former rows' heights when only `numColumns` changes.
+        key={columnCount}
+        numColumns={columnCount}
         keyboardShouldPersistTaps="handled"
         // Otherwise an item that sorts first is inserted above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}

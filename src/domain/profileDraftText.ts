@@ -1,4 +1,5 @@
 import type { LoadSource } from './load';
+import { countDistinctLoads, MIN_DISTINCT_LOAD_COUNT } from './profile';
 import type { ProfileDraft } from './profileDraft';
 import { joinDetails } from './text';
 import type { Units } from './units';
@@ -8,16 +9,29 @@ interface PlannedRun {
   loadSource: LoadSource | null;
 }
 
-/** Returns "Optional · 28.0 kg suggested" or "8.0 kg · Replaces run 2"; null without a load. */
-export function describeNextRun(
+function describeNextRun(
   { runs, fit }: ProfileDraft,
   { loadKg, loadSource }: PlannedRun,
   units: Units,
-): string | null {
-  if (loadKg === null) return null;
+): string {
+  const prefix = fit ? 'Optional' : 'Next';
+  if (loadKg === null) return prefix;
   const loadText = units.load.formatValue(loadKg);
   const replacedIndex = runs.map((run) => run.loadKg).lastIndexOf(loadKg);
   if (replacedIndex >= 0) return joinDetails([loadText, `Replaces run ${replacedIndex + 1}`]);
-  const suffix = loadSource?.type === 'suggested' ? ' suggested' : '';
-  return joinDetails([fit ? 'Optional' : 'Next', loadText + suffix]);
+  return joinDetails([
+    prefix,
+    loadSource?.type === 'suggested' ? `${loadText} suggested` : loadText,
+  ]);
+}
+
+/** Describes `nextRun` ("Next · 8.0 kg suggested") and each further run that a fit requires. */
+export function describePlannedRuns(
+  draft: ProfileDraft,
+  nextRun: PlannedRun,
+  units: Units,
+): string[] {
+  const laterRunCount = MIN_DISTINCT_LOAD_COUNT - countDistinctLoads(draft.points) - 1;
+  const laterRunTexts = Array.from({ length: laterRunCount }, () => 'A heavier load');
+  return [describeNextRun(draft, nextRun, units), ...laterRunTexts];
 }

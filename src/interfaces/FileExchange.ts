@@ -16,4 +16,6 @@ export interface FileExchange {
   shareCsv: (fileName: string, writeContent: ContentWriter) => Promise<void>;
   /** Prints `html` to an A4 PDF and shares it. */
   sharePdf: (fileName: string, html: string) => Promise<void>;
+  /** Deletes the app's own copy of the last picked or shared file. */
+  deleteCachedFiles: () => void;
 }

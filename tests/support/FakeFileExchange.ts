@@ -23,6 +23,10 @@ export class FakeFileExchange implements FileExchange {
 
   readonly sharePdf = async (fileName: string, html: string) => this.recordFile(fileName, html);
 
+  readonly deleteCachedFiles = () => {
+    this.sharedFiles.length = 0;
+  };
+
   private recordFile(fileName: string, content: string) {
     if (this.shareError) throw this.shareError;
     this.sharedFiles.push({ fileName, content });

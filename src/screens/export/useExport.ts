@@ -20,7 +20,8 @@ export function useExport(): ReturnType<typeof useAction<[ExportRequest]>> {
       units,
       // Paper is white in dark mode too.
       colors: LIGHT_COLORS,
-      onProgress: (fraction) => showProgressToast('Preparing your file', fraction),
+      onProgress: (fraction) =>
+        fraction < 1 ? showProgressToast('Preparing your file', fraction) : hideToast(),
     });
     await exporter.shareFile(request).finally(hideToast);
   });

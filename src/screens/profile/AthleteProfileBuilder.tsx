@@ -15,6 +15,7 @@ import { useSessionState } from '@/screens/control/SessionContext';
 import { ResultCard } from '@/screens/live/result/ResultCard';
 import { noop } from 'es-toolkit';
 import { FitCard } from './FitCard';
+import { FitWarnings } from './FitWarnings';
 import { DEFAULT_DECREMENT_PCT, PrescriptionCard } from './PrescriptionCard';
 import { ProfileBuilderHeader } from './ProfileBuilderHeader';
 import { RestStatus } from './RestStatus';
@@ -35,47 +36,23 @@ export function AthleteProfileBuilder({ builder, draft }: AthleteProfileBuilderP
   const prescriptionCard = (
     <PrescriptionCard fit={draft.fit} decrementPct={decrementPct} onChange={setDecrementPct} />
   );
-  const mainCard = isRunning ? (
-    <ResultCard dismissedRepId={undefined} onSelectAthlete={noop} />
-  ) : (
-    <FitCard fit={draft.fit} points={draft.points} decrementPct={decrementPct} />
-  );
 
-  function renderCards(): ReactNode {
-    switch (sizeClass) {
-      case 'expanded':
-        return (
-          <Row flex={1} gap="lg" align="stretch">
-            <Column flex={1}>
-              <ScrollContent contentContainerStyle={styles.cards}>
-                {runsCard}
-                {prescriptionCard}
-              </ScrollContent>
-            </Column>
-            <Column flex={2}>
-              <ScrollContent contentContainerStyle={styles.cards}>{mainCard}</ScrollContent>
-            </Column>
-          </Row>
-        );
-      case 'medium':
-        return (
-          <ScrollContent contentContainerStyle={styles.cards}>
-            {mainCard}
-            <ResponsiveColumns>
-              {runsCard}
-              {prescriptionCard}
-            </ResponsiveColumns>
-          </ScrollContent>
-        );
-      case 'compact':
-        return (
-          <ScrollContent contentContainerStyle={styles.cards}>
-            {!isRunning && runsCard}
-            {mainCard}
-            {!isRunning && prescriptionCard}
-          </ScrollContent>
-        );
-    }
+  function renderMainCards(): ReactNode {
+    if (isRunning) return <ResultCard dismissedRepId={undefined} onSelectAthlete={noop} />;
+    return (
+      <>
+        <FitWarnings fit={draft.fit} points={draft.points} />
+        {sizeClass === 'compact' && runsCard}
+        <FitCard fit={draft.fit} points={draft.points} decrementPct={decrementPct} />
+        {sizeClass === 'compact' && prescriptionCard}
+        {sizeClass === 'medium' && (
+          <ResponsiveColumns>
+            {runsCard}
+            {prescriptionCard}
+          </ResponsiveColumns>
+        )}
+      </>
+    );
   }
 
   return (
@@ -85,7 +62,17 @@ export function AthleteProfileBuilder({ builder, draft }: AthleteProfileBuilderP
       <ProfileBuilderHeader builder={builder} />
       <Column flex={1} gap="sm" style={styles.body}>
         <ControlBanners />
-        {renderCards()}
+        <Row flex={1} gap="lg" align="stretch">
+          {sizeClass === 'expanded' && (
+            <Column flex={1} gap="md">
+              <ScrollContent contentContainerStyle={styles.cards}>{runsCard}</ScrollContent>
+              <Column>{prescriptionCard}</Column>
+            </Column>
+          )}
+          <Column flex={2}>
+            <ScrollContent contentContainerStyle={styles.cards}>{renderMainCards()}</ScrollContent>
+          </Column>
+        </Row>
         <LaneStrips />
       </Column>
     </Screen>
@@ -94,5 +81,5 @@ export function AthleteProfileBuilder({ builder, draft }: AthleteProfileBuilderP
 
 const styles = StyleSheet.create({
   body: { paddingBottom: SPACING.md },
-  cards: { paddingBottom: SPACING.xs },
+  cards: { paddingBottom: 0 },
 });

@@ -13,7 +13,10 @@ import type { ProfileDraft } from '@/domain/profileDraft';
 import { useUnits } from '@/hooks/useUnits';
 import type { BadgeContent } from '@/screens/control/laneText';
 
-export function getDraftBadge({ fit, points, saveProblem }: ProfileDraft): BadgeContent {
+export function getDraftBadge(
+  { fit, points, saveProblem }: ProfileDraft,
+  successLabel: string,
+): BadgeContent {
   if (!fit)
     return {
       label: `${countDistinctLoads(points)} of ${MIN_DISTINCT_LOAD_COUNT} loads`,
@@ -21,7 +24,7 @@ export function getDraftBadge({ fit, points, saveProblem }: ProfileDraft): Badge
     };
   return saveProblem !== null || listProfileWarnings(fit, points).length > 0
     ? { label: 'Check runs', tone: 'warning', icon: 'alert-circle' }
-    : { label: 'Good fit', tone: 'success', icon: 'checkmark' };
+    : { label: successLabel, tone: 'success', icon: 'checkmark' };
 }
 
 export function DraftSummary({ draft: { fit, points } }: { draft: ProfileDraft }): ReactNode {
@@ -50,7 +53,7 @@ export function DraftCard({
   onPress: () => void;
 }): ReactNode {
   const { name } = draft.athlete;
-  const badge = getDraftBadge(draft);
+  const badge = getDraftBadge(draft, 'Good fit');
   return (
     <Touchable aria-label={`${name}, ${badge.label}`} onPress={onPress} style={styles.fill}>
       <Card style={styles.fill}>

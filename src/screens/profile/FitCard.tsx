@@ -1,38 +1,38 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { ProfileChart } from '@/components/charts/ProfileChart';
+import { EmptyState } from '@/components/EmptyState';
 import { createMetric, MetricGrid } from '@/components/MetricGrid';
 import { useSizeClass } from '@/components/theme';
 import type { Profile, ProfileFit, ProfilePoint } from '@/domain/entities';
 import { calculateDecrementLoad } from '@/domain/load';
-import { describeProfileWarning, listProfileWarnings } from '@/domain/profile';
 import { useUnits } from '@/hooks/useUnits';
 
-interface FitProps {
+interface FitCardProps {
   fit: ProfileFit | null;
   points: ProfilePoint[];
-}
-
-interface FitCardProps extends FitProps {
   decrementPct: number;
   /** Drawn in grey behind the fit. */
   comparedProfile?: Profile;
-}
-
-export function FitWarnings({ fit, points }: FitProps): ReactNode {
-  const units = useUnits();
-  if (!fit) return null;
-  return listProfileWarnings(fit, points).map((warning) => (
-    <Banner key={warning} title={describeProfileWarning(warning, units)} />
-  ));
 }
 
 export function FitCard({ fit, points, decrementPct, comparedProfile }: FitCardProps): ReactNode {
   const units = useUnits();
   const isCompact = useSizeClass() === 'compact';
   const { v0 = null, l0 = null, slope = null, r2 } = fit ?? {};
+  if (points.length === 0) {
+    return (
+      <Card style={styles.card}>
+        <EmptyState
+          isInline
+          icon="analytics"
+          title="Three to six sprints make a profile"
+          message="Each is a full-effort run at a heavier load. Rest about three minutes between them."
+        />
+      </Card>
+    );
+  }
   return (
     <Card style={styles.card}>
       <MetricGrid
@@ -45,7 +45,6 @@ export function FitCard({ fit, points, decrementPct, comparedProfile }: FitCardP
           { label: 'Fit R²', value: r2?.toFixed(3) ?? null },
         ]}
       />
-      <FitWarnings fit={fit} points={points} />
       <View style={styles.chart}>
         <ProfileChart
           points={points}

@@ -34,7 +34,7 @@ export function PrescriptionCard({
 
   if (!fit?.l0) {
     return (
-      <Card title="Prescribed load">
+      <Card title="Prescribed load" style={styles.emptyCard}>
         <AppText variant="detail" color="secondaryText">
           {fit
             ? 'Needs heavier runs that are slower than the lighter ones.'
@@ -96,6 +96,7 @@ export function PrescriptionCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0 },
+  emptyCard: { flexGrow: 1 },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: 0 },
   slider: { height: SIZES.touchTarget },
 });

@@ -11,6 +11,8 @@ import { ValueText } from '@/components/ValueText';
 import { RADIUS, SIZES, SPACING } from '@/constants/layout';
 import type { ProfileRun } from '@/domain/profileDraft';
 import { useUnits } from '@/hooks/useUnits';
+import { useSessionState } from '@/screens/control/SessionContext';
+import { isFocusedLaneRecording } from '@/screens/live/selectors';
 
 const NUMBER_DIAMETER = 36;
 
@@ -21,8 +23,8 @@ interface RunActions {
 
 interface RunTableProps extends RunActions {
   runs: ProfileRun[];
-  /** Describes the run after the last one. */
-  nextRunText?: string | null;
+  /** One text for each run that is still to come. */
+  plannedRunTexts: string[];
 }
 
 function RunNumber({ value }: { value: number }): ReactNode {
@@ -42,6 +44,7 @@ function RunRow({
   onRepeat,
 }: RunActions & { run: ProfileRun; runNumber: number }): ReactNode {
   const { load, speed } = useUnits();
+  const isRecording = useSessionState(isFocusedLaneRecording);
   const { repId, loadKg, peakSpeedMs, isIncluded } = run;
   const valueProps = {
     variant: 'cardTitle',
@@ -60,6 +63,7 @@ function RunRow({
         icon="repeat"
         label={`Repeat run ${runNumber}`}
         color="secondaryText"
+        disabled={isRecording}
         onPress={() => onRepeat(run)}
       />
       <Touchable
@@ -75,7 +79,7 @@ function RunRow({
   );
 }
 
-export function RunTable({ runs, nextRunText, ...actions }: RunTableProps): ReactNode {
+export function RunTable({ runs, plannedRunTexts, ...actions }: RunTableProps): ReactNode {
   const headingProps = { variant: 'caption', color: 'secondaryText', numberOfLines: 1 } as const;
   return (
     <DividedList>
@@ -96,14 +100,14 @@ export function RunTable({ runs, nextRunText, ...actions }: RunTableProps): Reac
       {runs.map((run, index) => (
         <RunRow key={run.repId} run={run} runNumber={index + 1} {...actions} />
       ))}
-      {!!nextRunText && (
-        <Row style={styles.row}>
-          <RunNumber value={runs.length + 1} />
+      {plannedRunTexts.map((text, index) => (
+        <Row key={index} style={styles.row}>
+          <RunNumber value={runs.length + index + 1} />
           <AppText variant="detail" color="secondaryText">
-            {nextRunText}
+            {text}
           </AppText>
         </Row>
-      )}
+      ))}
     </DividedList>
   );
 }
@@ -115,7 +119,7 @@ const styles = StyleSheet.create({
     paddingLeft: NUMBER_DIAMETER + SPACING.md,
     paddingBottom: SPACING.xs,
   },
-  row: { marginRight: -SPACING.md, minHeight: 54 },
+  row: { marginRight: -SPACING.md, minHeight: 50 },
   number: {
     width: NUMBER_DIAMETER,
     height: NUMBER_DIAMETER,

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { SPACING } from '@/constants/layout';
 import { countDistinctLoads } from '@/domain/profile';
 import type { ProfileDraft } from '@/domain/profileDraft';
-import { describeNextRun } from '@/domain/profileDraftText';
+import { describePlannedRuns } from '@/domain/profileDraftText';
 import { useUnits } from '@/hooks/useUnits';
 import { useSessionState, useTrainingSession } from '@/screens/control/SessionContext';
 import { getDraftBadge } from './DraftCard';
@@ -24,21 +24,17 @@ export function RunsCard({ draft, builder }: RunsCardProps): ReactNode {
   const lane = useSessionState((state) => state.focusedLane);
   const hasReps = useSessionState(({ reps }) => reps.length > 0);
   const loadCount = countDistinctLoads(draft.points);
-  const badge = draft.fit ? (
-    <Badge tone="success" icon="checkmark" label={`${loadCount} different loads`} />
-  ) : (
-    <Badge {...getDraftBadge(draft)} />
-  );
+  const badge = getDraftBadge(draft, `${loadCount} different loads`);
   return (
     <Card
       title="Runs"
       subtitle={draft.saveProblem ?? undefined}
-      accessory={badge}
+      accessory={<Badge {...badge} />}
       style={styles.card}
     >
       <RunTable
         runs={draft.runs}
-        nextRunText={describeNextRun(draft, lane, units)}
+        plannedRunTexts={describePlannedRuns(draft, lane, units)}
         onIncludedChange={builder.setRunIncluded}
         onRepeat={({ loadKg }) => controls.setLoad(loadKg)}
       />

@@ -14,6 +14,7 @@ import type { ProfileListItem } from '@/database/repositories/ProfileRepository'
 import { useUnits } from '@/hooks/useUnits';
 import { ResponsiveColumns } from '@/screens/athletes/ResponsiveColumns';
 import { FitCard } from './FitCard';
+import { FitWarnings } from './FitWarnings';
 import { DEFAULT_DECREMENT_PCT, PrescriptionCard } from './PrescriptionCard';
 
 interface SavedProfileProps {
@@ -47,6 +48,7 @@ export function SavedProfile({ profile, latestProfile }: SavedProfileProps): Rea
           message="It was discarded or moved to another athlete afterwards, so these values may be wrong."
         />
       )}
+      <FitWarnings fit={profile} points={profile.points} />
       {!isLatest && (
         <Card style={styles.overlayCard}>
           <SwitchRow

@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { CardGrid } from '@/components/CardGrid';
 import { Sheet } from '@/components/overlays/Sheet';
 import { DraftCard, DraftSummary } from './DraftCard';
-import { FitWarnings } from './FitCard';
+import { FitWarnings } from './FitWarnings';
 import { RunTable } from './RunTable';
 import type { ProfileDrafts } from './useProfileDrafts';
 
@@ -37,7 +37,7 @@ export function SquadReview({ builder, onRepeat }: SquadReviewProps): ReactNode 
           <DraftSummary draft={openDraft} />
           <RunTable
             runs={openDraft.runs}
-            nextRunText={openDraft.fit ? null : 'Not run yet'}
+            plannedRunTexts={openDraft.fit ? [] : ['Not run yet']}
             onIncludedChange={builder.setRunIncluded}
             onRepeat={({ loadKg }) => {
               setOpenAthleteId(null);

@@ -38,5 +38,5 @@ export function RosterColumnsCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: SPACING.sm },
+  row: { paddingVertical: SPACING.md },
 });

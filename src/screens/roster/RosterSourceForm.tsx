@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Column } from '@/components/Flex';
 import { Input } from '@/components/forms/Input';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -9,6 +10,7 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { useAction } from '@/components/useAction';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import { MAX_ROSTER_BYTES, ROSTER_TOO_LARGE_MESSAGE } from '@/domain/rosterTable';
+import { ResponsiveColumns } from '@/screens/athletes/ResponsiveColumns';
 import { RosterColumnsCard } from './RosterColumnsCard';
 
 export interface RosterSource {
@@ -66,32 +68,36 @@ export function RosterSourceForm({
           message={visibleError.message}
         />
       )}
-      <ScrollContent isNarrow>
-        <Card title="From a file" subtitle="A CSV file of up to 5,000 athletes and 2 MB">
-          <Button
-            label="Choose a file"
-            icon="document-text-outline"
-            isBusy={pickFile.isRunning}
-            onPress={pickFile.run}
-          />
-        </Card>
-        <Card title="From a spreadsheet" subtitle="Copy the cells together with their headings">
-          <Input
-            multiline
-            aria-label="Pasted cells"
-            placeholder="Paste here"
-            autoCorrect={false}
-            value={pastedText}
-            onChangeText={onPastedTextChange}
-          />
-          <Button
-            label="Preview"
-            variant="secondary"
-            disabled={pastedText === ''}
-            onPress={() => submitSource({ name: 'the pasted cells', text: pastedText })}
-          />
-        </Card>
-        <RosterColumnsCard />
+      <ScrollContent>
+        <ResponsiveColumns>
+          <Column gap="md">
+            <Card title="From a file" subtitle="A CSV file of up to 5,000 athletes and 2 MB">
+              <Button
+                label="Choose a file"
+                icon="document-text-outline"
+                isBusy={pickFile.isRunning}
+                onPress={pickFile.run}
+              />
+            </Card>
+            <Card title="From a spreadsheet" subtitle="Copy the cells together with their headings">
+              <Input
+                multiline
+                aria-label="Pasted cells"
+                placeholder="Paste here"
+                autoCorrect={false}
+                value={pastedText}
+                onChangeText={onPastedTextChange}
+              />
+              <Button
+                label="Preview"
+                variant="secondary"
+                disabled={pastedText === ''}
+                onPress={() => submitSource({ name: 'the pasted cells', text: pastedText })}
+              />
+            </Card>
+          </Column>
+          <RosterColumnsCard />
+        </ResponsiveColumns>
       </ScrollContent>
     </Screen>
   );

@@ -130,13 +130,13 @@ describe('CSV of samples', () => {
     );
   });
 
-  test('reports progress between chunks', async () => {
+  test('reports progress after each chunk', async () => {
     const { createRep, shareFile, onProgress } = await createFixture();
     const rep = await createRep({ samples: new Uint8Array(2000 * 8) });
 
     await shareFile({ type: 'samples', repId: rep.id });
 
-    expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75]);
+    expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);
   });
 });
 

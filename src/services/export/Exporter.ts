@@ -7,7 +7,7 @@ import type { Athlete, Timestamp } from '@/domain/entities';
 import { decodeSamples } from '@/domain/samples';
 import { createSearchKey } from '@/domain/text';
 import type { Clock } from '@/interfaces/Clock';
-import type { FileExchange } from '@/interfaces/FileExchange';
+import type { ContentWriter, FileExchange } from '@/interfaces/FileExchange';
 import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 import { formatCsvHeader, formatCsvRows } from './csv';
 import { createRepColumns, createSampleColumns } from './csvColumns';
@@ -28,7 +28,7 @@ interface Dependencies extends ReportTheme {
   repositories: Repositories;
   files: FileExchange;
   clock: Clock;
-  /** Called between chunks with the written fraction of the file, from 0 to 1. */
+  /** Called after each chunk of a CSV file with the written fraction, up to 1. */
   onProgress: (fraction: number) => void;
 }
 
@@ -78,10 +78,10 @@ export class Exporter {
   }
 
   private async shareReps(filter: RepFilter, fileStem: string): Promise<void> {
-    const { repositories, files, units } = this.dependencies;
+    const { repositories, units } = this.dependencies;
     const columns = createRepColumns(await repositories.athletes.listAthletes(), units);
     const repCount = await repositories.reps.countReps(filter);
-    await files.shareCsv(`${fileStem}.csv`, async (appendText) => {
+    await this.shareCsv(`${fileStem}.csv`, async (appendText) => {
       appendText(formatCsvHeader(columns));
       let cursor: PageCursor | null = null;
       let writtenCount = 0;
@@ -96,7 +96,7 @@ export class Exporter {
   }
 
   private async shareSamples(repId: string): Promise<void> {
-    const { repositories, files, units } = this.dependencies;
+    const { repositories, units } = this.dependencies;
     const rep = await repositories.reps.findRepWithSamples(repId);
     if (!rep) throw new Error(`repId ${repId} does not exist.`);
     const athlete = await repositories.athletes.findAthlete(rep.athleteId);
@@ -104,7 +104,7 @@ export class Exporter {
     const fileName = `${fileStem}-${lightFormat(rep.recordedAt, 'HHmmss')}-samples.csv`;
     const columns = createSampleColumns(units);
     const chunks = chunk(decodeSamples(rep.samples), ROWS_PER_CHUNK);
-    await files.shareCsv(fileName, async (appendText) => {
+    await this.shareCsv(fileName, async (appendText) => {
       appendText(formatCsvHeader(columns));
       for (const [index, samples] of chunks.entries()) {
         if (index > 0) await this.reportProgress(index / chunks.length);
@@ -123,6 +123,14 @@ export class Exporter {
     };
     const fileName = `${createFileStem(report.athlete.name, report.now)}.pdf`;
     await files.sharePdf(fileName, renderReport(report, { units, colors }));
+  }
+
+  private shareCsv(fileName: string, writeContent: ContentWriter): Promise<void> {
+    const { files, onProgress } = this.dependencies;
+    return files.shareCsv(fileName, async (appendText) => {
+      await writeContent(appendText);
+      onProgress(1);
+    });
   }
 
   private reportProgress(fraction: number): Promise<void> {
