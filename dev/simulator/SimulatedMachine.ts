@@ -38,7 +38,7 @@ interface Dependencies {
   getRunSeed: () => number;
 }
 
-export interface LoggedCommand {
+interface LoggedCommand {
   name: CommandName;
   receivedAt: number;
   /** Null unless `name` is configure. */

@@ -9,7 +9,7 @@ import type { RunOptions } from './model/simulateRun';
  * - `drop`: it is executed, and no response is sent.
  * - `ignore`: it is neither executed nor answered.
  */
-export type CommandFaultKind = 'refuse' | 'delay' | 'drop' | 'ignore';
+type CommandFaultKind = 'refuse' | 'delay' | 'drop' | 'ignore';
 
 export interface CommandFault {
   kind: CommandFaultKind;
@@ -19,7 +19,7 @@ export interface CommandFault {
   delayMillis?: number;
 }
 
-export type SpikeQuantity = 'force' | 'speed' | 'power';
+type SpikeQuantity = 'force' | 'speed' | 'power';
 
 export interface MachineFaults {
   /** The connection stays open, but no packet crosses it in either direction. */

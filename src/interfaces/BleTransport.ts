@@ -6,7 +6,7 @@ export interface CharacteristicAddress {
   characteristicUuid: string;
 }
 
-export interface Advertisement {
+interface Advertisement {
   deviceId: string;
   name: string | null;
   /** The data advertised under the scanned service's UUID; empty if there is none. */

@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 import type { SimulatorConditions } from '@dev/simulator/SimulatedBleTransport';
-import { getText, openTab, pressButton, signIn, test } from '@tests/e2e/support/fixtures';
+import {
+  fillField,
+  getText,
+  openTab,
+  pressButton,
+  signIn,
+  test,
+} from '@tests/e2e/support/fixtures';
 import { connectMachines } from '@tests/e2e/support/liveSession';
 import { captureScreen } from './captureScreen';
 
@@ -39,10 +46,6 @@ test('scan and radio states', async ({ page }) => {
 });
 
 test('connection states', async ({ page }) => {
-  const longName = 'Strength rack by the window in the east gym of the main hall';
-  await page.evaluate((name) => {
-    towline.simulator.getMachine('rack-1').specification.name = name;
-  }, longName);
   await connectMachines(page, 'Lane 1', 'Lane 2');
   await captureState(page, 'connected', 'Your machines');
 
@@ -62,6 +65,25 @@ test('connection states', async ({ page }) => {
   await pressButton(page, 'Forget Lane 2');
   await captureState(page, 'forget', 'Forget Lane 2?');
   await pressButton(page, 'Forget');
-  await pressButton(page, `Connect ${longName}`);
+
+  const longName = 'Strength rack by the window in the east gym of the main hall';
+  await page.evaluate((name) => {
+    towline.simulator.getMachine('rack-1').specification.name = name;
+  }, longName);
+  await connectMachines(page, longName);
   await captureState(page, 'long-name', '94%');
+});
+
+test('machine sheet', async ({ page }) => {
+  await openTab(page, 'Athletes');
+  await pressButton(page, 'Add athlete');
+  await fillField(page, 'Name', 'Amara Okafor');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Start session');
+  await pressButton(page, 'Connect a machine');
+  await pressButton(page, 'Connect Lane 1');
+  await captureState(page, 'sheet', 'Synchro label');
+
+  await setConditions(page, { radioState: 'radioOff' });
+  await captureState(page, 'sheet-bluetooth-off', 'Bluetooth is off');
 });

@@ -9,7 +9,7 @@ export function LowBatteryBanner({ machine }: { machine: MachineSummary }): Reac
     <Banner
       icon="battery-dead"
       title={`${machine.name} has a low battery`}
-      message="Charge it soon, or it may switch off during a rep."
+      message="Charge it before it switches off mid-rep."
     />
   );
 }

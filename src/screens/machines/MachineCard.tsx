@@ -57,8 +57,8 @@ export function MachineCard({ machine }: { machine: MachineSummary }): ReactNode
   });
 
   return (
-    <Card style={styles.card}>
-      <Row gap="md">
+    <Card style={styles.fill}>
+      <Row gap="md" style={styles.fill}>
         <RoundIcon name={MACHINE_ICONS[type]} />
         <Column flex={1}>
           <Row gap="sm" justify="space-between">
@@ -74,7 +74,7 @@ export function MachineCard({ machine }: { machine: MachineSummary }): ReactNode
           </AppText>
         </Column>
       </Row>
-      <MetricGrid metrics={metrics} valueVariant="subheading" />
+      <MetricGrid metrics={metrics} valueVariant="cardTitle" />
       <LabelControl machine={machine} />
       <Row gap="sm">
         {status === 'disconnected' && (
@@ -93,6 +93,6 @@ export function MachineCard({ machine }: { machine: MachineSummary }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between' },
+  fill: { flexGrow: 1 },
   button: { flex: 1 },
 });

@@ -6,7 +6,6 @@ import { DividedList } from '@/components/DividedList';
 import { Column, Row } from '@/components/Flex';
 import { SIZES, SPACING } from '@/constants/layout';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
-import type { MachineType } from '@/domain/entities';
 import { useObservable } from '@/hooks/useObservable';
 import { LabelControl } from './LabelControl';
 import { LowBatteryBanner } from './LowBatteryBanner';
@@ -15,12 +14,11 @@ import { NoMachinesState } from './NoMachinesState';
 import { ScanProgress } from './ScanProgress';
 import { useScanProblem } from './useScanProblem';
 
-/** Scans when it mounts, and lets the coach connect and label machines of `machineType`, or all. */
-export function MachineList({ machineType }: { machineType?: MachineType }): ReactNode {
+/** Scans when it mounts, and lets the coach connect and label machines. */
+export function MachineList(): ReactNode {
   const registry = useCoachServices().machines;
   const { machines, isScanning } = useObservable(registry.state);
   const problem = useScanProblem();
-  const listedMachines = machines.filter(({ type }) => type === (machineType ?? type));
 
   useEffect(() => {
     void registry.startScan();
@@ -28,12 +26,12 @@ export function MachineList({ machineType }: { machineType?: MachineType }): Rea
     return () => registry.stopScan();
   }, [registry]);
 
-  if (listedMachines.length === 0 && !isScanning && !problem) return <NoMachinesState isInline />;
+  if (machines.length === 0 && !isScanning && !problem) return <NoMachinesState isInline />;
   return (
     <Column gap="sm">
       {problem && <Banner {...problem} />}
       <DividedList>
-        {listedMachines.map((machine) => (
+        {machines.map((machine) => (
           <Column key={machine.id}>
             <MachineRow machine={machine} />
             {machine.lastSeen !== null && (

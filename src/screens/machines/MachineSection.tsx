@@ -1,8 +1,10 @@
 import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
 import { useSizeClass } from '@/components/theme';
+import { SPACING } from '@/constants/layout';
 import type { MachineSummary } from '@/domain/machine';
 
 interface MachineSectionProps {
@@ -24,7 +26,7 @@ export function MachineSection({
 }: MachineSectionProps): ReactNode {
   const columnCount = useSizeClass() === 'compact' ? 1 : 2;
   return (
-    <Column gap="md">
+    <Column gap="md" style={styles.section}>
       <Row gap="md" justify="space-between">
         <AppText role="heading" variant="cardTitle">
           {title}
@@ -49,3 +51,7 @@ export function MachineSection({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { paddingVertical: SPACING.xs },
+});

@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { MachineError } from '@/interfaces/MachineLink';
+import { prepareClub } from '@tests/support/liveSession';
 import { renderApp } from '@tests/support/renderApp';
 import { advanceTime, applyChange, openTab, pressButton } from '@tests/support/userActions';
 
@@ -196,5 +197,31 @@ describe('remembered machines', () => {
 
     expect(screen.queryByText('Your machines')).toBeNull();
     expect(await app.repositories.machines.listMachines()).toEqual([]);
+  });
+});
+
+describe('machine sheet', () => {
+  beforeEach(async () => {
+    await prepareClub(app, { machineIds: [] });
+    await openTab('Athletes');
+    await pressButton('Start session');
+    await pressButton('Connect a machine');
+  });
+
+  it('connects and labels a synchro pair from session setup', async () => {
+    await pressButton('Connect Lane 1');
+    await pressButton('Connect Lane 2');
+
+    expect(getLabelOption('Lane 1', 'A')).toBeChecked();
+    expect(getLabelOption('Lane 2', 'B')).toBeChecked();
+  });
+
+  it('scans only while it is open', async () => {
+    const { state } = app.coachServices.machines;
+    expect(state.getValue().isScanning).toBe(true);
+
+    await pressButton('Done');
+
+    expect(state.getValue().isScanning).toBe(false);
   });
 });

@@ -1,12 +1,14 @@
 import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
+import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import type { ButtonProps } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ScrollContent } from '@/components/ScrollContent';
 import { Skeleton } from '@/components/Skeleton';
+import { useSizeClass } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
 import { useObservable } from '@/hooks/useObservable';
@@ -23,6 +25,7 @@ export function MachinesScreen(): ReactNode {
   const registry = useCoachServices().machines;
   const { machines, isScanning, hasScanned, radioState } = useObservable(registry.state);
   const problem = useScanProblem();
+  const isCompact = useSizeClass() === 'compact';
   const [rememberedMachines, newMachines] = partition(
     machines,
     ({ lastSeen }) => lastSeen !== null,
@@ -49,20 +52,22 @@ export function MachinesScreen(): ReactNode {
     ? { label: 'Cancel scan', variant: 'secondary', onPress: () => registry.stopScan() }
     : { label: 'Scan for machines', icon: 'search', onPress: startScan };
   const isScanEmpty = hasScanned && !isScanning && !problem && newMachines.length === 0;
+  // On a phone the remembered machines push the results of a scan off the screen.
+  const nearbyBadge = isCompact && newMachines.length > 0 && (
+    <Badge tone="primary" icon="arrow-down" label={`${newMachines.length} more nearby`} />
+  );
 
   return (
     <TabScreen title="Machines" count={rememberedMachines.length} actions={[scanAction]}>
       {problem && <Banner {...problem} />}
-      {machines.map((machine) => (
-        <LowBatteryBanner key={machine.id} machine={machine} />
-      ))}
-      <ScrollContent
-        contentContainerStyle={styles.sections}
-        refreshControl={<RefreshControl refreshing={false} onRefresh={startScan} />}
-      >
+      <ScrollContent refreshControl={<RefreshControl refreshing={false} onRefresh={startScan} />}>
+        {machines.map((machine) => (
+          <LowBatteryBanner key={machine.id} machine={machine} />
+        ))}
         {rememberedMachines.length > 0 && (
           <MachineSection
             title="Your machines"
+            accessory={nearbyBadge}
             note="A synchro exercise runs on machines A and B of one type, with the same load on each."
             machines={rememberedMachines}
             renderMachine={(machine) => <MachineCard machine={machine} />}
@@ -88,6 +93,5 @@ export function MachinesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: SPACING.xxl, paddingTop: SPACING.xs },
   rowCard: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.sm },
 });
