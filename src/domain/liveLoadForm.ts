@@ -31,11 +31,14 @@ interface LoadSettings {
   machines: Pick<MachineSummary, 'limits'>[];
 }
 
+function getGainUnit(units: Units): NumberFieldRules['unit'] {
+  return getNumberFields(DEFAULT_EXERCISE, units).variableGainKgPerMps.unit;
+}
+
 /** Returns the values that a coach can type during a session in `settings.mode`. */
 export function listLoadFields(settings: LoadSettings, units: Units): LoadField[] {
   const { mode, loadRange, variableCurve, machines } = settings;
   const limits = intersectLimits(compact(machines.map((machine) => machine.limits)));
-  const exerciseFields = getNumberFields(DEFAULT_EXERCISE, units);
   return compact<LoadField | false>([
     {
       name: 'loadKg',
@@ -68,7 +71,7 @@ export function listLoadFields(settings: LoadSettings, units: Units): LoadField[
       label: 'Load change',
       hint: 'Negative gets lighter as speed rises.',
       value: variableCurve?.gainKgPerMps ?? null,
-      unit: exerciseFields.variableGainKgPerMps.unit,
+      unit: getGainUnit(units),
       range: FIELD_LIMITS.variableGainKgPerMps,
     },
   ]);
@@ -100,4 +103,12 @@ export function createLoadFormSchema(
       field ? createNumberSchema(field) : z.string().transform(() => null),
     ),
   );
+}
+
+/** Returns "At 3.00 m/s, -1 kg per m/s": where the base load applies, and how it changes. */
+export function formatVariableCurve(curve: VariableCurve, units: Units): string {
+  const { load, speed } = units;
+  const gain = formatFieldNumber(curve.gainKgPerMps, getGainUnit(units));
+  const signedGain = curve.gainKgPerMps > 0 ? `+${gain}` : gain;
+  return `At ${speed.formatValue(curve.thresholdSpeedMs)}, ${signedGain} ${load.symbol} per ${speed.symbol}`;
 }

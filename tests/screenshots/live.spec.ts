@@ -1,6 +1,4 @@
 import type { Page } from '@playwright/test';
-import { pushDemoData } from '@dev/demo/pushDemoData';
-import { API_PORT } from '@tests/e2e/support/environment';
 import {
   expect,
   fillField,
@@ -12,12 +10,7 @@ import {
 } from '@tests/e2e/support/fixtures';
 import { connectMachines, recordRep, startSession } from '@tests/e2e/support/liveSession';
 import { captureScreen } from './captureScreen';
-
-async function pressPanelControl(page: Page, role: 'button' | 'checkbox' | 'radio', name: string) {
-  await pressButton(page, 'Open developer panel');
-  await page.getByRole(role, { name, exact: true }).click();
-  await pressButton(page, 'Close developer panel');
-}
+import { signInToDemo } from './signInToDemo';
 
 async function captureSheet(page: Page, buttonName: string | RegExp, screenName: string) {
   await pressButton(page, buttonName);
@@ -25,12 +18,7 @@ async function captureSheet(page: Page, buttonName: string | RegExp, screenName:
   await pressButton(page, 'Close');
 }
 
-test.beforeEach(async ({ page, coach }) => {
-  await pushDemoData({ apiUrl: `http://127.0.0.1:${API_PORT}`, ...coach });
-  await signIn(page, coach);
-  await expect(getText(page, 'Amara Okafor')).toBeVisible();
-  await expect(getButton(page, 'Backup: Synced')).toBeVisible({ timeout: 120_000 });
-});
+test.beforeEach(({ page, coach }) => signInToDemo(page, coach));
 
 test('session setup', async ({ page }) => {
   await pressButton(page, 'Start session');
@@ -63,7 +51,7 @@ test('live session on one lane', async ({ page }) => {
   await pressButton(page, 'Session options');
   await captureSheet(page, 'Add a latecomer', 'live-latecomer');
 
-  await pressPanelControl(page, 'checkbox', 'Automatic runs');
+  await page.evaluate(() => towline.simulator.setConditions({ isAutoStartEnabled: false }));
   await pressButton(page, /^Load /);
   // The heaviest load makes the run last long enough to capture every variant.
   await fillField(page, 'Load', '45');
@@ -74,7 +62,7 @@ test('live session on one lane', async ({ page }) => {
   await pressButton(page, 'End session');
   await captureScreen(page, 'live-end-dialog');
   await pressButton(page, 'Keep training');
-  await pressPanelControl(page, 'button', 'Run now');
+  await page.evaluate(() => towline.simulator.getMachine('lane-1').startRun());
   await captureScreen(page, 'live-recording');
   await pressButton(page, 'Stop');
 
@@ -105,7 +93,7 @@ test('live session on two lanes', async ({ page }) => {
 
   await pressButton(page, /^Arm for/);
   await expect(getText(page, 'Recording')).toBeVisible();
-  await pressPanelControl(page, 'checkbox', 'Powered off');
+  await page.evaluate(() => towline.simulator.getMachine('lane-1').powerOff());
   await expect(getText(page, 'Reconnecting…')).toBeVisible();
   await captureScreen(page, 'live-reconnecting');
 });

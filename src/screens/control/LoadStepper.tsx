@@ -5,6 +5,7 @@ import { Row } from '@/components/Flex';
 import { useSizeClass } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
 import { ValueText } from '@/components/ValueText';
+import { formatVariableCurve } from '@/domain/liveLoadForm';
 import { formatLoadSource, formatSynchroLoad } from '@/domain/loadText';
 import { joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
@@ -20,7 +21,7 @@ export function LoadStepper({ caption }: { caption?: string }): ReactNode {
   const { controls } = useTrainingSession();
   const lane = useSessionState((state) => state.focusedLane);
   const { openLoadSheet, loadSheet } = useLoadSheet();
-  const { loadKg, loadRange, loadSource, speedLimitMs } = lane;
+  const { loadKg, loadRange, loadSource, speedLimitMs, variableCurve } = lane;
   const isLocked = lane.status === 'recording' || !loadRange;
 
   const sourceText = joinDetails([
@@ -31,6 +32,7 @@ export function LoadStepper({ caption }: { caption?: string }): ReactNode {
   const parameterText = joinDetails([
     lane.machines.length > 1 && loadKg !== null && formatSynchroLoad(loadKg, units),
     speedLimitMs !== null && `Limit ${units.speed.formatValue(speedLimitMs)}`,
+    variableCurve && formatVariableCurve(variableCurve, units),
   ]);
   const captions = [sourceText, parameterText].filter(Boolean);
   const loadText = loadKg === null ? 'not set' : units.load.formatValue(loadKg);

@@ -51,8 +51,8 @@ export function LiveSessionLayout(): ReactNode {
           </View>
         )}
         <Column gap="sm" style={styles.result}>
+          <ControlBanners />
           <ScrollContent bounces={false} contentContainerStyle={styles.resultContent}>
-            <ControlBanners />
             <ResultCard dismissedRepId={dismissedRepId} onSelectAthlete={selectAthlete} />
           </ScrollContent>
           <LaneStrips />
@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   athletes: { flex: 27 },
   result: { flex: 51 },
   ranking: { flex: 22 },
-  resultContent: { gap: SPACING.sm, paddingBottom: 0 },
+  resultContent: { paddingBottom: 0 },
 });

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { SPACING } from '@/constants/layout';
 import { rankAthletes, type RankingMetric } from '@/domain/ranking';
@@ -8,9 +7,7 @@ import { useRepHistory } from '../useRepHistory';
 import { RankingRow } from './RankingRow';
 import { METRIC_DESCRIPTIONS } from './rankingText';
 
-/** FlashList's default anchors the first visible row, which would hide a new leader above it. */
-const UNANCHORED = { disabled: true };
-
+/** Not a FlashList: its recycled rows are out of order for a screen reader once ranks change. */
 export function RankingList({ metric }: { metric: RankingMetric }): ReactNode {
   const history = useRepHistory();
   const entries = useMemo(() => rankAthletes(history, metric), [history, metric]);
@@ -25,15 +22,16 @@ export function RankingList({ metric }: { metric: RankingMetric }): ReactNode {
     );
   }
   return (
-    <View role="list" aria-label="Ranking" style={styles.list}>
-      <FlashList
-        data={entries}
-        keyExtractor={({ rep }) => rep.athleteId}
-        renderItem={({ item }) => <RankingRow entry={item} metric={metric} />}
-        maintainVisibleContentPosition={UNANCHORED}
-        showsVerticalScrollIndicator={false}
-      />
-    </View>
+    <ScrollView
+      role="list"
+      aria-label="Ranking"
+      showsVerticalScrollIndicator={false}
+      style={styles.list}
+    >
+      {entries.map((entry) => (
+        <RankingRow key={entry.rep.athleteId} entry={entry} metric={metric} />
+      ))}
+    </ScrollView>
   );
 }
 

@@ -13,10 +13,12 @@ import { useResultAnnouncements } from './useResultAnnouncements';
  * the display stays on and no overlay covers Stop. Leaving it stops every machine.
  */
 export function useControlScreen(session: TrainingSession): void {
-  const { machines, training } = useCoachServices();
+  const services = useCoachServices();
+  const { machines, training } = services;
   const navigation = useStackNavigation();
   const isFocused = useIsFocused();
   const isAnyMachineLoaded = useObservable(machines.isAnyMachineLoaded);
+  const Footer = useCallback(() => <OverlayStop services={services} />, [services]);
 
   useFocusEffect(useCallback(() => training.openControlScreen(session), [session, training]));
   // Focus is lost only after a render; this listener runs within the back action's own handler.
@@ -24,6 +26,6 @@ export function useControlScreen(session: TrainingSession): void {
     () => navigation.addListener('beforeRemove', () => machines.stopAllMachines()),
     [machines, navigation],
   );
-  useOverlayFooter(isFocused && isAnyMachineLoaded ? OverlayStop : null);
+  useOverlayFooter(isFocused && isAnyMachineLoaded ? Footer : null);
   useResultAnnouncements(session);
 }
