@@ -4,8 +4,6 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { DialogOutlet } from '@/components/overlays/DialogOutlet';
-import { OverlayProvider } from '@/components/overlays/OverlayContext';
 import { ToastOutlet } from '@/components/overlays/toast';
 import { ColorsContext } from '@/components/theme';
 import { useAreFontsReady } from '@/components/useAreFontsReady';
@@ -41,11 +39,8 @@ export function App({ services }: { services: AppServices }): ReactNode {
         <ColorsContext value={colors}>
           <AppServicesContext value={services}>
             <ErrorBoundary onError={stopAllMachines}>
-              <OverlayProvider>
-                <RootNavigator />
-                <DialogOutlet />
-                <ToastOutlet />
-              </OverlayProvider>
+              <RootNavigator />
+              <ToastOutlet />
             </ErrorBoundary>
           </AppServicesContext>
         </ColorsContext>

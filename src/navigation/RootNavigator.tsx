@@ -1,5 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
+import { DialogOutlet } from '@/components/overlays/DialogOutlet';
+import { OverlayProvider } from '@/components/overlays/OverlayContext';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import { CoachServicesContext } from '@/contexts/CoachServicesContext';
 import { createQueryClient } from '@/hooks/createQueryClient';
@@ -33,7 +35,10 @@ function CoachNavigator({ services, isNewSignIn }: CoachNavigatorProps): ReactNo
   return (
     <CoachServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <CoachStack isSubscriptionRequired={isNewSignIn && !services.coach.subscriptionActive} />
+        <OverlayProvider>
+          <CoachStack isSubscriptionRequired={isNewSignIn && !services.coach.subscriptionActive} />
+          <DialogOutlet />
+        </OverlayProvider>
       </QueryClientProvider>
     </CoachServicesContext>
   );
