@@ -1,5 +1,5 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { Mutex } from 'es-toolkit';
+import { createSerialQueue } from '@/domain/createSerialQueue';
 import type { Unsubscribe } from '@/interfaces/Observable';
 import type { SqlConnection, SqlValue } from '@/interfaces/SqlConnection';
 import { applyMigrations } from './applyMigrations';
@@ -35,7 +35,7 @@ function createQueryBuilder(executeQuery: SqlConnection['executeQuery']): Transa
 
 /** One coach's SQLite file. A mutex keeps reads out of another caller's open transaction. */
 export class Database {
-  private readonly mutex = new Mutex();
+  private readonly runExclusive = createSerialQueue();
   private readonly listeners = new Set<ChangeListener>();
 
   /** Reads committed data. */
@@ -86,15 +86,6 @@ export class Database {
   close(): Promise<void> {
     this.listeners.clear();
     return this.runExclusive(() => this.connection.close());
-  }
-
-  private async runExclusive<T>(task: () => Promise<T>): Promise<T> {
-    await this.mutex.acquire();
-    try {
-      return await task();
-    } finally {
-      this.mutex.release();
-    }
   }
 }
 

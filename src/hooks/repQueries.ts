@@ -7,14 +7,6 @@ import type {
 import type { Rep, RepWithSamples } from '@/domain/entities';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-export function useSessionReps(sessionId: string): UseQueryResult<Rep[]> {
-  return useDatabaseQuery({
-    queryKey: ['sessionReps', sessionId],
-    tables: ['reps'],
-    read: ({ reps }) => reps.listSessionReps(sessionId),
-  });
-}
-
 export function useRepWithSamples(id: string | null): UseQueryResult<RepWithSamples | null> {
   return useDatabaseQuery({
     queryKey: ['repWithSamples', id],

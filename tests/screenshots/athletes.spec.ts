@@ -82,8 +82,25 @@ test('athlete detail and targets', async ({ page, coach }) => {
   await captureScreen(page, 'targets');
   await pressButton(page, /^Resisted 30 m/);
   await captureScreen(page, 'target-form');
+  await page.getByRole('radio', { name: 'Speed' }).click();
   await fillField(page, 'Target speed', '12');
   await captureScreen(page, 'target-form-too-fast');
   await pressButton(page, 'Delete');
   await captureScreen(page, 'target-delete');
+});
+
+test('imperial units and a corrected profile', async ({ page, coach }) => {
+  await signInToDemo(page, coach);
+  await page.evaluate(async () => {
+    const { coachScope, preferences } = towline.services;
+    const { athletes, profiles, reps } = coachScope.state.getValue().services.repositories;
+    const [athlete] = await athletes.listAthletes();
+    const [profile] = await profiles.listProfiles(athlete.id);
+    await reps.setRepStatus(profile.points[0].repId, 'discarded');
+    await preferences.updatePreferences({ massUnit: 'lb', speedUnit: 'mph', distanceUnit: 'yd' });
+  });
+  await getText(page, 'A run in the latest profile was corrected').waitFor();
+  await captureScreen(page, 'athletes-imperial-corrected');
+  await getText(page, 'Results as CSV').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'athletes-imperial-bests', ['tablet']);
 });

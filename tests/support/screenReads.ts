@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { createRepositories, type Repositories } from '@/database/createRepositories';
 import { Database } from '@/database/Database';
+import { toTimestamp } from '@/domain/dates';
 import type { SqlConnection } from '@/interfaces/SqlConnection';
 import { readAthleteOverview } from '@/screens/athletes/detail/readAthleteOverview';
 import type { Club } from './seedClub';
-import { randomUUID } from 'node:crypto';
 
 type ScreenRead = (repositories: Repositories, club: Club) => Promise<unknown>[];
 
@@ -49,7 +50,17 @@ export const SCREEN_READS: Record<string, ScreenRead> = {
     athletes.findAthlete(rep.athleteId),
     profiles.listProfiles(rep.athleteId),
     reps.findBest(rep),
+    reps.listRecentSprints(rep.athleteId, toTimestamp(0)),
+    reps.listSessionReps(rep.sessionId),
     reps.listRepPage({ athleteId: rep.athleteId }, { ...FIRST_PAGE, isNewestFirst: true }),
+  ],
+  'Session setup': ({ athletes, groups, tags, exercises, targets, profiles }, { session }) => [
+    athletes.listAthletes(),
+    groups.listGroups(),
+    tags.listTags(),
+    exercises.listExercises(),
+    targets.listTargets(session.athleteIds),
+    profiles.listLatestProfiles(session.athleteIds),
   ],
   'Live session': ({ athletes, targets, profiles, reps }, { session, rep }) => [
     athletes.listAthletesByIds(session.athleteIds),

@@ -1,8 +1,8 @@
 import { CLOCK_OFFSET_MILLIS } from '@/database/localValues';
 import { syncQueue } from '@/database/schema';
+import { RecordDeletedError } from '@/domain/RecordDeletedError';
 import { describeQueue, listQueueRows, openTestDatabase } from '@tests/support/database';
 import { buildAthlete } from '@tests/support/factories';
-import { RecordDeletedError } from './RecordWriter';
 
 let connection, database, repositories, currentTime;
 beforeEach(async () => {

@@ -3,6 +3,7 @@ import type { Transaction } from '@/database/Database';
 import type { Entity } from '@/database/schema';
 import { toTimestamp } from '@/domain/dates';
 import type { SyncedRecord, Timestamp } from '@/domain/entities';
+import { RecordDeletedError } from '@/domain/RecordDeletedError';
 import { deleteRecords, excludeDeletedRecords } from './deleteRecords';
 import { enqueueWrites } from './queueRows';
 import { type EntityRecords, readRecords, readUpdateTimes, upsertRows } from './recordRows';
@@ -11,14 +12,6 @@ export type RecordFields<T> = Omit<T, keyof SyncedRecord>;
 /** A caller that supplies `id` can repeat the write without creating a duplicate. */
 export type NewRecord<T> = RecordFields<T> & { id?: string };
 export type RecordChanges<T> = Partial<RecordFields<T>>;
-
-export class RecordDeletedError extends Error {
-  override readonly name = 'RecordDeletedError';
-
-  constructor(entity: Entity) {
-    super(`Cannot write the ${entity}: the record or its athlete is deleted.`);
-  }
-}
 
 interface Dependencies {
   transaction: Transaction;

@@ -1,8 +1,8 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chunk, mapValues, omit } from 'es-toolkit';
-import type { Reader, Transaction } from '@/database/Database';
 import { isOneOf } from '@/database/conditions';
+import type { Reader, Transaction } from '@/database/Database';
 import {
   athletes,
   type Entity,

@@ -27,8 +27,6 @@ export type RepFilter = Partial<Pick<Rep, 'sessionId' | 'athleteId' | 'exerciseI
 export type AthleteExercise = Pick<Rep, 'athleteId' | 'exerciseId'>;
 
 interface BestScope {
-  /** Gives the best that stood before this time. */
-  recordedBefore?: Timestamp;
   /** Gives the best of the other sessions. */
   excludedSessionId?: string;
 }
@@ -59,13 +57,12 @@ function matchesFilter({ sessionId, athleteId, exerciseId }: RepFilter): SQL | u
 function isValidRepOf(
   athleteId: string | SQL,
   exerciseId: string | SQL,
-  { recordedBefore, excludedSessionId }: BestScope = {},
+  excludedSessionId?: string,
 ): SQL | undefined {
   return and(
     IS_VALID_REP,
     eq(reps.athleteId, athleteId),
     eq(reps.exerciseId, exerciseId),
-    recordedBefore === undefined ? undefined : lt(reps.recordedAt, recordedBefore),
     excludedSessionId === undefined ? undefined : ne(reps.sessionId, excludedSessionId),
   );
 }
@@ -112,7 +109,12 @@ export class RepRepository extends Repository {
     return row?.repCount ?? 0;
   }
 
-  async findBest({ athleteId, exerciseId, load, ...scope }: BestRequest): Promise<Rep | null> {
+  async findBest({
+    athleteId,
+    exerciseId,
+    load,
+    excludedSessionId,
+  }: BestRequest): Promise<Rep | null> {
     const isAtLoad =
       load &&
       and(
@@ -123,18 +125,18 @@ export class RepRepository extends Repository {
     const [rep] = await this.query
       .select()
       .from(reps)
-      .where(and(isValidRepOf(athleteId, exerciseId, scope), isAtLoad))
+      .where(and(isValidRepOf(athleteId, exerciseId, excludedSessionId), isAtLoad))
       .orderBy(...BEST_FIRST)
       .limit(1);
     return rep ?? null;
   }
 
   /** Returns the best rep of each pair of athlete and exercise, with one index seek per pair. */
-  async listBests({ athleteIds, exerciseIds, ...scope }: BestsRequest): Promise<Rep[]> {
+  async listBests({ athleteIds, exerciseIds, excludedSessionId }: BestsRequest): Promise<Rep[]> {
     const bestId = this.query
       .select({ id: reps.id })
       .from(reps)
-      .where(isValidRepOf(sql`athlete.value`, sql`exercise.value`, scope))
+      .where(isValidRepOf(sql`athlete.value`, sql`exercise.value`, excludedSessionId))
       .orderBy(...BEST_FIRST)
       .limit(1);
     const pairs = sql`${createValueTable(athleteIds)} athlete, ${createValueTable(exerciseIds)} exercise`;

@@ -76,11 +76,6 @@ export class SessionRepository extends Repository {
     return this.runWrite((writer) => writer.updateRecord('session', id, changes));
   }
 
-  /** Does not cascade, so it is only for a session without reps. */
-  deleteSession(id: string): Promise<void> {
-    return this.runWrite((writer) => writer.deleteRecord('session', id));
-  }
-
   private hasRepOf(athleteId: string): SQL {
     return inArray(
       sessions.id,

@@ -120,6 +120,6 @@ describe('the targets editor', () => {
     await openTargetForm();
     await pressButton('Delete');
     await pressButton('Delete target');
-    expect(screen.getByRole('button', { name: /10% of 80 kg/ })).toHaveTextContent(/8.0 kg/);
+    expect(screen.getByRole('button', { name: /10% of body weight/ })).toHaveTextContent(/8.0 kg/);
   });
 });

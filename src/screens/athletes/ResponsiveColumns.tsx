@@ -7,9 +7,7 @@ export function ResponsiveColumns({ children }: PropsWithChildren): ReactNode {
   if (useSizeClass() === 'compact') return <Column gap="md">{children}</Column>;
   return (
     <Row gap="md" align="stretch">
-      {Children.map(children, (child) => (
-        <Column flex={1}>{child}</Column>
-      ))}
+      {Children.map(children, (child) => child !== null && <Column flex={1}>{child}</Column>)}
     </Row>
   );
 }

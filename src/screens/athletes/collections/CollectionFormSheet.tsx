@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { difference } from 'es-toolkit';
+import { difference, partition } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -53,6 +53,9 @@ export function CollectionFormSheet({
     defaultValues,
   });
   const members = useController({ control: form.control, name: 'memberIds' }).field;
+  const athletesMembersFirst = partition(directory.athletes, (athlete) =>
+    defaultValues.memberIds.includes(athlete.id),
+  ).flat();
 
   async function saveCollection({ name, memberIds }: CollectionFormValues): Promise<void> {
     if (!collection) await writer.createCollection(id, name);
@@ -92,7 +95,7 @@ export function CollectionFormSheet({
       onClose={onClose}
     >
       <MemberList
-        athletes={directory.athletes}
+        athletes={athletesMembersFirst}
         memberIds={members.value}
         onChange={members.onChange}
       >

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
+import { Column } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
 import { ScrollContent } from '@/components/ScrollContent';
 import type { Athlete } from '@/domain/entities';
+import { ResponsiveColumns } from '@/screens/athletes/ResponsiveColumns';
 import { TargetList } from '@/screens/athletes/targets/TargetList';
 import { AthleteSummaryCard } from './AthleteSummaryCard';
 import { BestsCard } from './BestsCard';
@@ -17,7 +19,8 @@ interface AthleteDetailProps {
   athleteId: string;
   /** Shown if the athlete is deleted. */
   fallback?: ReactNode;
-  onEdit: (athlete: Athlete) => void;
+  /** Adds an Edit button, for a detail that has no screen header. */
+  onEdit?: (athlete: Athlete) => void;
 }
 
 export function AthleteDetail({ athleteId, fallback, onEdit }: AthleteDetailProps): ReactNode {
@@ -26,19 +29,24 @@ export function AthleteDetail({ athleteId, fallback, onEdit }: AthleteDetailProp
   function renderOverview(overview: AthleteOverview | null): ReactNode {
     if (!overview) return fallback;
     const { athlete, bests, exerciseTargets, profiles, recentSessions } = overview;
+    const hasResults = profiles.length > 0 || recentSessions.length > 0;
     return (
       <ScrollContent key={athlete.id}>
-        <AthleteSummaryCard overview={overview} onEdit={() => onEdit(athlete)} />
+        <AthleteSummaryCard overview={overview} onEdit={onEdit} />
         <ProfileBanner overview={overview} />
         <ProfileCards overview={overview} />
         <RecentSessionsCard overview={overview} />
-        {bests.length > 0 && <BestsCard bests={bests} />}
-        {exerciseTargets.length > 0 && (
-          <Card title="Targets">
-            <TargetList exerciseTargets={exerciseTargets} />
-          </Card>
-        )}
-        {(profiles.length > 0 || recentSessions.length > 0) && <ShareCard athleteId={athlete.id} />}
+        <ResponsiveColumns>
+          {bests.length > 0 && <BestsCard bests={bests} />}
+          <Column gap="md">
+            {exerciseTargets.length > 0 && (
+              <Card title="Targets">
+                <TargetList exerciseTargets={exerciseTargets} />
+              </Card>
+            )}
+            {hasResults && <ShareCard athleteId={athlete.id} />}
+          </Column>
+        </ResponsiveColumns>
       </ScrollContent>
     );
   }

@@ -6,21 +6,22 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Flex';
-import { IconButton } from '@/components/IconButton';
 import { MetricGrid } from '@/components/MetricGrid';
 import { useSizeClass } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
 import { formatBodyMass } from '@/domain/athleteText';
+import type { Athlete } from '@/domain/entities';
 import { joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
 import { useOpenTraining } from '@/screens/history/useOpenTraining';
 import { useStackNavigation } from '@/screens/routes';
+import { EditAthleteButton } from './EditAthleteButton';
 import { listSummaryMetrics } from './listSummaryMetrics';
 import type { AthleteOverview } from './readAthleteOverview';
 
 interface AthleteSummaryCardProps {
   overview: AthleteOverview;
-  onEdit: () => void;
+  onEdit?: (athlete: Athlete) => void;
 }
 
 export function AthleteSummaryCard({ overview, onEdit }: AthleteSummaryCardProps): ReactNode {
@@ -29,6 +30,7 @@ export function AthleteSummaryCard({ overview, onEdit }: AthleteSummaryCardProps
   const { openProfileBuilder } = useOpenTraining();
   const units = useUnits();
   const isCompact = useSizeClass() === 'compact';
+  const metrics = listSummaryMetrics(overview, units);
 
   const buttons = (
     <Row gap="sm">
@@ -75,15 +77,12 @@ export function AthleteSummaryCard({ overview, onEdit }: AthleteSummaryCardProps
             </Row>
           </Column>
         </Row>
-        <IconButton
-          icon="create-outline"
-          label="Edit athlete"
-          color="primaryText"
-          onPress={onEdit}
-        />
+        {onEdit && <EditAthleteButton onPress={() => onEdit(athlete)} />}
         {!isCompact && buttons}
       </Row>
-      <MetricGrid metrics={listSummaryMetrics(overview, units)} columnCount={isCompact ? 2 : 4} />
+      {metrics.some(({ value }) => value !== null) && (
+        <MetricGrid metrics={metrics} columnCount={isCompact ? 2 : 4} />
+      )}
       {isCompact && buttons}
     </Card>
   );

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
+import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
+import { Column } from '@/components/Flex';
 import { ListRow } from '@/components/ListRow';
 import { ValueText } from '@/components/ValueText';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import { formatDay } from '@/domain/dates';
 import type { Rep } from '@/domain/entities';
 import { formatRepConditions } from '@/domain/historyText';
-import { joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
 import { useStackNavigation } from '@/screens/routes';
 
@@ -24,16 +25,18 @@ export function BestsCard({ bests }: { bests: Rep[] }): ReactNode {
             key={rep.exerciseId}
             hasChevron
             title={rep.exerciseName}
-            subtitle={joinDetails([
-              formatRepConditions(rep, units),
-              formatDay(rep.recordedAt, clock.now()),
-            ])}
+            subtitle={formatRepConditions(rep, units)}
             trailing={
-              <ValueText
-                variant="cardTitle"
-                value={units.speed.formatNumber(rep.peakSpeedMs)}
-                unit={units.speed.symbol}
-              />
+              <Column align="flex-end">
+                <ValueText
+                  variant="cardTitle"
+                  value={units.speed.formatNumber(rep.peakSpeedMs)}
+                  unit={units.speed.symbol}
+                />
+                <AppText variant="caption" color="secondaryText">
+                  {formatDay(rep.recordedAt, clock.now())}
+                </AppText>
+              </Column>
             }
             onPress={() =>
               navigation.navigate('AthleteTrend', {

@@ -22,6 +22,10 @@ export function RecentSessionsCard({ overview }: { overview: AthleteOverview }):
       </Card>
     );
   }
+  // Only the latest best gets the badge, because the next card lists all of them.
+  const latestBestSession = recentSessions.find(({ bestRep }) =>
+    bests.some(({ id }) => id === bestRep?.id),
+  );
   return (
     <Card
       title="Sessions"
@@ -40,7 +44,7 @@ export function RecentSessionsCard({ overview }: { overview: AthleteOverview }):
             key={session.id}
             session={session}
             athleteId={athlete.id}
-            isAllTimeBest={bests.some(({ id }) => id === session.bestRep?.id)}
+            isAllTimeBest={session === latestBestSession}
           />
         ))}
       </DividedList>

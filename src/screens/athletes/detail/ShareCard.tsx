@@ -13,7 +13,7 @@ export function ShareCard({ athleteId }: { athleteId: string }): ReactNode {
         <ListRow
           hasChevron
           title="PDF report"
-          subtitle="One page with profile, progression and bests"
+          subtitle="Profile, progression and bests"
           leading={<RoundIcon name="document-text" />}
           disabled={exportFile.isRunning}
           onPress={() => exportFile.run({ type: 'report', athleteId })}

@@ -20,13 +20,14 @@ export function listSummaryMetrics(
 ): Metric[] {
   const { v0 = null, l0 = null } = profiles[0] ?? {};
   const decrementLoadKg = l0 === null ? null : calculateDecrementLoad(l0, PEAK_POWER_DECREMENT_PCT);
-  const [firstTarget] = exerciseTargets;
+  const shownTarget =
+    exerciseTargets.find(({ target }) => target?.targetSpeedMs) ?? exerciseTargets[0];
   return [
     createMetric('Max speed v0', v0, units.speed),
     createMetric('Zero-speed load L0', l0, units.load),
-    createMetric(`Load at ${PEAK_POWER_DECREMENT_PCT}% decrement`, decrementLoadKg, units.load),
-    firstTarget?.target
-      ? createTargetMetric(`Target · ${firstTarget.exercise.name}`, firstTarget.target, units)
+    createMetric(`${PEAK_POWER_DECREMENT_PCT}% decrement load`, decrementLoadKg, units.load),
+    shownTarget?.target
+      ? createTargetMetric(`Target · ${shownTarget.exercise.name}`, shownTarget.target, units)
       : { label: 'Target', value: null },
   ];
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
@@ -9,8 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Column, Row } from '@/components/Flex';
 import { SearchField } from '@/components/forms/SearchField';
 import type { AthleteDirectory } from '@/hooks/athleteQueries';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { AthleteRow } from './AthleteRow';
+import { AthleteRows } from './AthleteRows';
 import { GroupSelector } from './GroupSelector';
 import { SquadMenu } from './SquadMenu';
 import type { AthleteFilterState } from './useAthleteFilter';
@@ -29,7 +27,6 @@ export function AthleteList({
   selectedId,
   onSelect,
 }: AthleteListProps): ReactNode {
-  const pullToRefresh = usePullToRefresh();
   const tags = directory.collections.tag;
   return (
     <Column flex={1} gap="xs">
@@ -59,8 +56,8 @@ export function AthleteList({
           />
         ))}
       </ChipScroller>
-      <Card style={styles.card}>
-        {filter.matches.length === 0 ? (
+      {filter.matches.length === 0 ? (
+        <Card style={styles.noMatchCard}>
           <EmptyState
             isInline
             icon="search"
@@ -69,33 +66,20 @@ export function AthleteList({
           >
             <Button label="Show all athletes" variant="secondary" onPress={filter.clearFilter} />
           </EmptyState>
-        ) : (
-          <FlashList
-            aria-label="Athlete list"
-            data={filter.matches}
-            keyExtractor={({ id }) => id}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            // By default, rows that a wider filter adds at the top would stay out of view.
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.rows}
-            renderItem={({ item }) => (
-              <AthleteRow
-                athlete={item}
-                tags={tags}
-                isSelected={item.id === selectedId}
-                onPress={onSelect}
-              />
-            )}
-            {...pullToRefresh}
-          />
-        )}
-      </Card>
+        </Card>
+      ) : (
+        <AthleteRows
+          athletes={filter.matches}
+          tags={tags}
+          filterKey={JSON.stringify([filter.searchText, filter.group?.id, filter.tagIds])}
+          selectedId={selectedId}
+          onSelect={onSelect}
+        />
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, padding: 0, overflow: 'hidden' },
-  rows: { padding: 6 },
+  noMatchCard: { flex: 1 },
 });

@@ -5,9 +5,8 @@ import { Column } from '@/components/Flex';
 import { ListRow } from '@/components/ListRow';
 import { ValueText } from '@/components/ValueText';
 import { type ExerciseTarget, formatTarget } from '@/domain/athleteTargets';
+import { formatExerciseSummary } from '@/domain/exerciseSummary';
 import { calculateLoad, type LoadProblem } from '@/domain/load';
-import { formatLoadSource } from '@/domain/loadText';
-import { joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
 
 const PROBLEM_LABELS: Record<LoadProblem['type'], string> = {
@@ -27,10 +26,10 @@ interface TargetRowProps {
 export function TargetRow({ exerciseTarget, onPress }: TargetRowProps): ReactNode {
   const units = useUnits();
   const { exercise, target } = exerciseTarget;
-  const { loadKg, source, problem } = calculateLoad(exerciseTarget);
+  const { loadKg, problem } = calculateLoad(exerciseTarget);
   const subtitle = target
     ? `Target ${formatTarget(target, units)}`
-    : joinDetails(['No target', source && formatLoadSource(source, units)]);
+    : formatExerciseSummary(exercise, units);
   const trailing = problem ? (
     <Badge tone="warning" label={PROBLEM_LABELS[problem.type]} />
   ) : (
