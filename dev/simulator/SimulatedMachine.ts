@@ -40,7 +40,6 @@ interface Dependencies {
 
 interface LoggedCommand {
   name: CommandName;
-  receivedAt: number;
   /** Null unless `name` is configure. */
   settings: MachineSettings | null;
 }
@@ -174,7 +173,7 @@ export class SimulatedMachine implements Peripheral {
     const { clock } = this.dependencies;
     const { name, payload } = command;
     const settings = name === 'configure' ? decodeSettings(payload) : null;
-    this.commandLog.push({ name, receivedAt: clock.now(), settings });
+    this.commandLog.push({ name, settings });
 
     const fault = this.takeCommandFault(name);
     if (fault?.kind === 'ignore') return;
