@@ -2,7 +2,7 @@ import { groupBy, maxBy } from 'es-toolkit';
 import type { Athlete, Rep } from './entities';
 
 /** From the highest distinction: the athlete's all-time best, the squad's, the athlete's own. */
-export type BestKind = 'allTime' | 'session' | 'athlete';
+export type BestKind = 'allTimeBest' | 'sessionBest' | 'athleteBest';
 
 export interface RepResult {
   rep: Rep;
@@ -42,9 +42,9 @@ export function groupSessionResults(
   const athleteBestIds = findBestIds(reps, (rep) => `${rep.athleteId}/${rep.exerciseId}`);
 
   function getBestKind({ id }: Rep): BestKind | null {
-    if (allTimeBestIds.has(id)) return 'allTime';
-    if (sessionBestIds.has(id)) return 'session';
-    return athleteBestIds.has(id) ? 'athlete' : null;
+    if (allTimeBestIds.has(id)) return 'allTimeBest';
+    if (sessionBestIds.has(id)) return 'sessionBest';
+    return athleteBestIds.has(id) ? 'athleteBest' : null;
   }
 
   const repsByAthleteId = groupBy(reps, (rep) => rep.athleteId);

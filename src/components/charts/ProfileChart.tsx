@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { createLinearAxis } from '@/domain/axes';
+import { Path } from 'react-native-svg';
 import type { ProfileFit } from '@/domain/entities';
 import { type LoadSpeedPoint, predictSpeed } from '@/domain/profile';
 import { findPeak } from '@/domain/series';
 import { formatCount, joinDetails } from '@/domain/text';
 import type { Units } from '@/domain/units';
+import { useColors } from '../theme';
 import { Chart } from './Chart';
 import { estimateTextWidth, type Plot, type Point } from './chartLayout';
 import { ChartText, useChartFontSize } from './ChartText';
@@ -28,7 +30,7 @@ interface ProfileMarksProps extends Pick<ProfileChartProps, 'points' | 'fit'> {
 /** The axis ends at this multiple of the heaviest load, or a flat line would hide the runs. */
 const MAX_EXTRAPOLATION_FACTOR = 6;
 const EMPTY_CHART_LIMITS: LoadSpeedPoint = { loadKg: 30, peakSpeedMs: 10 };
-const MARKER_LABEL_OFFSET = 14;
+const MARKER_LABEL_OFFSET = 16;
 
 function getLinePoint(fit: ProfileFit, loadKg: number): Point {
   return { x: loadKg, y: predictSpeed(fit, loadKg) };
@@ -69,18 +71,23 @@ function PrescriptionMarker({
   point: Point;
   label: string;
 }): ReactNode {
-  const labelWidth = estimateTextWidth(label, useChartFontSize());
+  const colors = useColors();
+  const fontSize = useChartFontSize();
+  const labelWidth = estimateTextWidth(label, fontSize);
+  const labelX = Math.min(plot.xScale(point.x) + MARKER_LABEL_OFFSET, plot.right - labelWidth);
+  const labelY = plot.yScale(point.y) - MARKER_LABEL_OFFSET;
   const guide = [{ x: 0, y: point.y }, point, { x: point.x, y: 0 }];
   return (
     <>
       <ChartLine plot={plot} points={guide} color="force" width={2} pattern="dotted" />
       <ChartPoints isFilled plot={plot} points={[point]} color="force" radius={8} />
-      <ChartText
-        isBold
-        x={Math.min(plot.xScale(point.x) + MARKER_LABEL_OFFSET, plot.right - labelWidth)}
-        y={plot.yScale(point.y) - MARKER_LABEL_OFFSET}
-        color="warningText"
-      >
+      {/* Hides any line that would cross the label. */}
+      <Path
+        d={`M${labelX},${labelY}h${labelWidth}`}
+        stroke={colors.surface}
+        strokeWidth={fontSize + 2}
+      />
+      <ChartText isBold x={labelX} y={labelY} color="warningText">
         {label}
       </ChartText>
     </>

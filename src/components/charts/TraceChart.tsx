@@ -34,6 +34,7 @@ function createPanel(
     title: `${name} ${units[quantity].symbol}`,
     titleColor: SERIES_TEXT_COLORS[quantity],
     flex,
+    isSparse: quantity !== 'speed',
     yAxis: createLinearAxis([isSigned ? lowest : 0, highest], {
       unit: units[quantity],
       intervalCount: 4,

@@ -7,25 +7,28 @@ import { Chart, type ChartPanel } from './Chart';
 import { ChartLine, ChartPoints } from './marks';
 import { SERIES_TEXT_COLORS, type SeriesColor } from './seriesColors';
 
-export interface TrendSeries extends Pick<ChartPanel, 'flex'> {
+export interface TrendSeries {
   name: string;
   unit: Unit;
   color: SeriesColor;
+  /** Gives the series most of the height, and a full grid. */
+  isPrimary?: boolean;
   points: readonly { timestamp: Timestamp; value: number }[];
 }
 
 /** With more points than this the markers would hide the line, so only the latest has one. */
 const MAX_MARKER_COUNT = 30;
 
-function createPanel({ name, unit, color, flex, points }: TrendSeries): ChartPanel {
+function createPanel({ name, unit, color, isPrimary, points }: TrendSeries): ChartPanel {
   const linePoints = points.map(({ timestamp, value }) => ({ x: Date.parse(timestamp), y: value }));
   const markers = linePoints.length > MAX_MARKER_COUNT ? linePoints.slice(-1) : linePoints;
   const values = points.map((point) => point.value);
   return {
     title: `${name} (${unit.symbol})`,
     titleColor: SERIES_TEXT_COLORS[color],
-    flex,
-    yAxis: createLinearAxis(values, { unit, intervalCount: 3 }),
+    flex: isPrimary ? 3 : 1,
+    isSparse: !isPrimary,
+    yAxis: createLinearAxis(values, { unit, intervalCount: isPrimary ? 4 : 2 }),
     renderMarks: (plot) => (
       <>
         <ChartLine plot={plot} points={linePoints} color={color} width={2.5} />

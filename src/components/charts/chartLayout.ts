@@ -24,6 +24,8 @@ export interface PanelSize {
   yAxis: Axis;
   /** The panel's share of the height; 1 by default. */
   flex?: number;
+  /** Labels only zero and the ends of the y axis, even where more would fit. */
+  isSparse?: boolean;
 }
 
 interface ChartSize {
@@ -36,7 +38,7 @@ export const LABEL_GAP = 8;
 
 /** The width of one of Inter's digits, in ems. */
 const CHARACTER_WIDTH = 0.62;
-const MIN_GRID_SPACING = 28;
+const MIN_GRID_SPACING = 20;
 const MAX_X_LABEL_COUNT = 10;
 /** Leaves room for a marker on the right edge. */
 const MIN_RIGHT_MARGIN = 8;
@@ -58,9 +60,11 @@ function selectXTicks({ ticks }: Axis, xScale: Plot['xScale'], labelWidth: numbe
   );
 }
 
-function selectYTicks({ ticks }: Axis, height: number): Tick[] {
-  if (height / (ticks.length - 1) >= MIN_GRID_SPACING) return ticks;
-  return ticks.filter((_, index) => index === 0 || index === ticks.length - 1);
+function selectYTicks({ yAxis: { ticks }, isSparse }: PanelSize, height: number): Tick[] {
+  if (!isSparse && height / (ticks.length - 1) >= MIN_GRID_SPACING) return ticks;
+  return ticks.filter(
+    ({ value }, index) => value === 0 || index === 0 || index === ticks.length - 1,
+  );
 }
 
 /** Stacks `panels` over one x axis, with a title row above each and the x labels below the last. */
@@ -85,7 +89,7 @@ export function layOutPanels<Panel extends PanelSize>(
     const top = bottom + textRowHeight;
     bottom = top + (totalPlotHeight * flex) / totalFlex;
     const yScale = scaleLinear([yAxis.min, yAxis.max], [bottom, top]).clamp(true);
-    const yTicks = selectYTicks(yAxis, bottom - top);
+    const yTicks = selectYTicks(panel, bottom - top);
     return { panel, plot: { left, right, top, bottom, xScale, yScale, xTicks, yTicks } };
   });
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ListRow';
+import { useSizeClass } from '@/components/theme';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import type { SessionSummary } from '@/database/repositories/SessionRepository';
 import { formatDay } from '@/domain/dates';
-import { formatCount, joinDetails } from '@/domain/text';
 import { useStackNavigation } from '@/screens/routes';
 import { RepSpeed } from './RepSpeed';
-import { formatSessionExercises } from './session/formatSessionExercises';
+import { formatSessionContents } from './session/formatSessionContents';
 
 interface AthleteSessionRowProps {
   /** Summarises this athlete's reps only. */
@@ -22,16 +22,22 @@ export function AthleteSessionRow({
 }: AthleteSessionRowProps): ReactNode {
   const navigation = useStackNavigation();
   const { clock } = useAppServices();
+  const isCompact = useSizeClass() === 'compact';
   const { id: sessionId, bestRep } = session;
   return (
     <ListRow
       hasChevron
       title={formatDay(session.startedAt, clock.now())}
-      subtitle={joinDetails([
-        formatSessionExercises(session),
-        formatCount(session.repCount, 'rep'),
-      ])}
-      trailing={bestRep && <RepSpeed rep={bestRep} bestKind={isAllTimeBest ? 'allTime' : null} />}
+      subtitle={formatSessionContents(session)}
+      trailing={
+        bestRep && (
+          <RepSpeed
+            rep={bestRep}
+            bestKind={isAllTimeBest ? 'allTimeBest' : null}
+            isInline={!isCompact}
+          />
+        )
+      }
       onPress={() => navigation.navigate('SessionDetail', { sessionId, athleteId })}
     />
   );

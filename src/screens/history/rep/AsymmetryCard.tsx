@@ -28,7 +28,7 @@ function listRows(left: TurnPhases, right: TurnPhases, units: Units): ValueTable
     const asymmetryPct = calculateAsymmetryPct(leftValue, rightValue);
     return {
       label: `${label} (${symbol})`,
-      values: [formatNumber(leftValue), formatNumber(rightValue), `${asymmetryPct.toFixed(1)}%`],
+      values: [formatNumber(leftValue), formatNumber(rightValue), `${asymmetryPct.toFixed(0)}%`],
     };
   });
 }
@@ -52,7 +52,7 @@ export function AsymmetryCard(props: AsymmetryCardProps): ReactNode {
       </Card>
     );
   return (
-    <Card title={TITLE} subtitle="This rep and the session’s quickest on the other side">
+    <Card title={TITLE} subtitle="Against the other side’s quickest rep">
       <ValueTable
         labelHeading="Phase"
         labelFlex={2.6}

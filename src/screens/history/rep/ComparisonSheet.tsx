@@ -105,7 +105,7 @@ export function ComparisonSheet({
                   formatRepConditions(item, units),
                 ])}
                 trailing={
-                  <RepSpeed rep={item} bestKind={item.id === best?.id ? 'allTime' : null} />
+                  <RepSpeed rep={item} bestKind={item.id === best?.id ? 'allTimeBest' : null} />
                 }
                 onPress={() => {
                   onSelect(item.id);

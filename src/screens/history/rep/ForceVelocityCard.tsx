@@ -1,8 +1,8 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { createMetric, type Metric, MetricGrid } from '@/components/MetricGrid';
-import type { Athlete, Rep, Sample } from '@/domain/entities';
+import type { Rep, Sample } from '@/domain/entities';
 import {
   calculateForceVelocity,
   type ForceVelocityFailure,
@@ -11,13 +11,13 @@ import {
 } from '@/domain/forceVelocity';
 import type { Units } from '@/domain/units';
 import { useUnits } from '@/hooks/useUnits';
-import { AthleteFormSheet } from '@/screens/athletes/AthleteFormSheet';
 import { Explanation } from './Explanation';
 
 interface ForceVelocityCardProps {
   samples: Sample[];
   rep: Rep;
-  athlete: Athlete;
+  heightCm: number | null;
+  onAddHeight: () => void;
 }
 
 const FAILURE_EXPLANATIONS: Record<ForceVelocityFailure, string> = {
@@ -32,19 +32,20 @@ const FAILURE_EXPLANATIONS: Record<ForceVelocityFailure, string> = {
 function listMetrics(profile: ForceVelocityProfile, units: Units): Metric[] {
   return [
     createMetric('Max force F0', profile.maxForceN, units.force),
-    createMetric('Max speed V0', profile.zeroForceSpeedMs, units.speed),
+    createMetric('Zero-force speed V0', profile.zeroForceSpeedMs, units.speed),
     createMetric('Max power Pmax', profile.maxPowerW, units.power),
     createMetric('Time constant τ', profile.timeConstantS, units.time),
   ];
 }
 
-export function ForceVelocityCard({ samples, rep, athlete }: ForceVelocityCardProps): ReactNode {
+export function ForceVelocityCard({
+  samples,
+  rep,
+  heightCm,
+  onAddHeight,
+}: ForceVelocityCardProps): ReactNode {
   const units = useUnits();
-  const [isEditingAthlete, setIsEditingAthlete] = useState(false);
-  const result = useMemo(
-    () => calculateForceVelocity(samples, rep, athlete.heightCm),
-    [samples, rep, athlete.heightCm],
-  );
+  const result = calculateForceVelocity(samples, rep, heightCm);
   return (
     <Card title="Force–velocity profile" subtitle="Horizontal, estimated from this run">
       {result.profile ? (
@@ -57,16 +58,9 @@ export function ForceVelocityCard({ samples, rep, athlete }: ForceVelocityCardPr
         <>
           <Explanation text={FAILURE_EXPLANATIONS[result.failure]} />
           {result.failure === 'missingHeight' && (
-            <Button
-              label="Add height"
-              variant="secondary"
-              onPress={() => setIsEditingAthlete(true)}
-            />
+            <Button label="Add height" variant="secondary" onPress={onAddHeight} />
           )}
         </>
-      )}
-      {isEditingAthlete && (
-        <AthleteFormSheet athlete={athlete} onClose={() => setIsEditingAthlete(false)} />
       )}
     </Card>
   );

@@ -44,7 +44,7 @@ export function RepSummary({ report }: { report: RepReport }): ReactNode {
             <AppText variant="detail" color="secondaryText">
               {formatRepConditions(rep, units)}
             </AppText>
-            <RepBadge rep={rep} bestKind={isAllTimeBest ? 'allTime' : null} />
+            <RepBadge rep={rep} bestKind={isAllTimeBest ? 'allTimeBest' : null} />
           </Row>
         </Column>
         <Column accessible aria-label={`Peak speed ${units.speed.formatValue(rep.peakSpeedMs)}`}>

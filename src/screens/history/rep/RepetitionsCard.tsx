@@ -46,7 +46,7 @@ export function RepetitionsCard({
   const rows = repetitions.map((repetition, index) => ({
     label: String(index + 1),
     values: [
-      length.formatNumber(repetition.rangeM * CENTIMETRES_PER_METRE),
+      length.fromSi(repetition.rangeM * CENTIMETRES_PER_METRE).toFixed(1),
       speed.formatNumber(repetition[`${statistic}SpeedMs`]),
       force.formatNumber(repetition[`${statistic}ForceN`]),
       power.formatNumber(repetition[`${statistic}PowerW`]),
@@ -59,7 +59,7 @@ export function RepetitionsCard({
     `Power\n${power.symbol}`,
   ];
   return (
-    <Card title="Repetitions" subtitle="Lifting phase. Speed loss is from the fastest to the last.">
+    <Card title="Repetitions" subtitle="The lifting phase of each">
       <MetricGrid metrics={metrics} />
       <SegmentedControl
         label="Values shown"

@@ -7,12 +7,20 @@ import { DividedList } from '@/components/DividedList';
 import { ListRow } from '@/components/ListRow';
 import { useColors } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
+import { formatTimeOfDay } from '@/domain/dates';
+import type { Rep } from '@/domain/entities';
 import { formatRepConditions } from '@/domain/historyText';
-import type { AthleteResults } from '@/domain/sessionResults';
+import { type AthleteResults, listValidReps, type RepResult } from '@/domain/sessionResults';
 import { formatCount, joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
 import { useStackNavigation } from '@/screens/routes';
 import { RepSpeed } from '../RepSpeed';
+
+/** As in the live session, only valid reps are numbered. */
+function formatRepTitle(rep: Rep, earlierResults: RepResult[]): string {
+  if (rep.status === 'discarded') return `Rep at ${formatTimeOfDay(rep.recordedAt)}`;
+  return `Rep ${listValidReps(earlierResults.map((result) => result.rep)).length + 1}`;
+}
 
 export function AthleteResultsCard({
   athlete,
@@ -47,7 +55,7 @@ export function AthleteResultsCard({
               <ListRow
                 key={rep.id}
                 hasChevron
-                title={`Rep ${index + 1}`}
+                title={formatRepTitle(rep, results.slice(0, index))}
                 subtitle={joinDetails([
                   formatRepConditions(rep, units),
                   rep.finishTimeS !== null && units.time.formatValue(rep.finishTimeS),

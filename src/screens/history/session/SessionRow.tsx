@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
-import { Column } from '@/components/Flex';
+import { Column, Row } from '@/components/Flex';
 import { ListRow } from '@/components/ListRow';
 import { useColors, useSizeClass } from '@/components/theme';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -13,7 +13,7 @@ import type { Timestamp } from '@/domain/entities';
 import { getSessionTitle } from '@/domain/historyText';
 import { formatCount, joinDetails } from '@/domain/text';
 import { RepSpeed } from '../RepSpeed';
-import { formatSessionExercises } from './formatSessionExercises';
+import { formatSessionContents } from './formatSessionContents';
 import { useResumeSession } from './useResumeSession';
 
 interface SessionRowProps {
@@ -47,6 +47,16 @@ function DateTile({
   );
 }
 
+function ExerciseBadges({ names }: { names: string[] }): ReactNode {
+  return (
+    <Row wrap flex={1.3} gap="xs" justify="flex-end">
+      {names.map((name) => (
+        <Badge key={name} label={name} />
+      ))}
+    </Row>
+  );
+}
+
 export function SessionRow({
   session,
   isAthleteHistory,
@@ -57,7 +67,6 @@ export function SessionRow({
   const sizeClass = useSizeClass();
   const resumeSession = useResumeSession(session);
   const { startedAt, bestRep } = session;
-  const repCount = formatCount(session.repCount, 'rep');
   const rowProps = {
     leading: <DateTile timestamp={startedAt} isSelected={isSelected} />,
     hasChevron: sizeClass !== 'expanded',
@@ -69,8 +78,8 @@ export function SessionRow({
     return (
       <ListRow
         {...rowProps}
-        title={formatSessionExercises(session)}
-        subtitle={joinDetails([formatTimeOfDay(startedAt), repCount])}
+        title={session.name ?? formatTimeOfDay(startedAt)}
+        subtitle={formatSessionContents(session)}
         trailing={bestRep && <RepSpeed rep={bestRep} bestKind={null} />}
         onPress={onSelect}
       />
@@ -83,10 +92,15 @@ export function SessionRow({
       subtitle={joinDetails([
         !resumeSession && formatTimeOfDay(startedAt),
         formatCount(session.athleteIds.length, 'athlete'),
-        repCount,
-        sizeClass === 'medium' && session.kind === 'training' && session.exerciseNames.join(', '),
+        formatCount(session.repCount, 'rep'),
       ])}
-      trailing={resumeSession && <Badge label="Resume" tone="success" icon="play" />}
+      trailing={
+        resumeSession ? (
+          <Badge label="Resume" tone="success" icon="play" />
+        ) : (
+          sizeClass === 'medium' && <ExerciseBadges names={session.exerciseNames} />
+        )
+      }
       onPress={resumeSession ?? onSelect}
     />
   );

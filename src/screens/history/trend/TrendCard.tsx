@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import type { SeriesColor } from '@/components/charts/seriesColors';
@@ -11,6 +11,12 @@ import { getTotalLoad } from '@/domain/profileDeviation';
 import { calculateTrendChangePct, formatChangePct, type TrendMetric } from '@/domain/trend';
 import type { Quantity, Unit } from '@/domain/units';
 import { useUnits } from '@/hooks/useUnits';
+
+interface TrendCardProps {
+  reps: Rep[];
+  selectedMetric: TrendMetric;
+  onSelectMetric: (metric: TrendMetric) => void;
+}
 
 const METRIC_OPTIONS: Option<TrendMetric>[] = [
   { value: 'peakSpeedMs', label: 'Speed' },
@@ -47,10 +53,9 @@ function listMetrics(reps: Rep[], metric: TrendMetric, unit: Unit): Metric[] {
   ];
 }
 
-export function TrendCard({ reps }: { reps: Rep[] }): ReactNode {
+export function TrendCard({ reps, selectedMetric, onSelectMetric }: TrendCardProps): ReactNode {
   const units = useUnits();
   const isCompact = useSizeClass() === 'compact';
-  const [selectedMetric, setSelectedMetric] = useState<TrendMetric>('peakSpeedMs');
   const options = METRIC_OPTIONS.filter(({ value }) => reps.some((rep) => rep[value] !== null));
   const metric = options.some(({ value }) => value === selectedMetric)
     ? selectedMetric
@@ -58,7 +63,13 @@ export function TrendCard({ reps }: { reps: Rep[] }): ReactNode {
   const { name, quantity, color } = METRIC_SERIES[metric];
   // A result means little without its load, so the load is always charted below it.
   const series: TrendSeries[] = [
-    { name, unit: units[quantity], color, flex: 3, points: listPoints(reps, (rep) => rep[metric]) },
+    {
+      name,
+      unit: units[quantity],
+      color,
+      isPrimary: true,
+      points: listPoints(reps, (rep) => rep[metric]),
+    },
     {
       name: 'Load',
       unit: units.load,
@@ -72,7 +83,7 @@ export function TrendCard({ reps }: { reps: Rep[] }): ReactNode {
         label="Charted value"
         options={options}
         value={metric}
-        onChange={setSelectedMetric}
+        onChange={onSelectMetric}
       />
       <MetricGrid
         metrics={listMetrics(reps, metric, units[quantity])}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Flex';
@@ -11,6 +11,7 @@ import { useAppServices } from '@/contexts/AppServicesContext';
 import { formatDay } from '@/domain/dates';
 import type { Rep } from '@/domain/entities';
 import { formatRepConditions } from '@/domain/historyText';
+import type { TrendMetric } from '@/domain/trend';
 import { useUnits } from '@/hooks/useUnits';
 import { useStackNavigation } from '@/screens/routes';
 import { RepSpeed } from '../RepSpeed';
@@ -43,7 +44,7 @@ function TrendRepList({
             hasChevron
             title={formatDay(rep.recordedAt, clock.now())}
             subtitle={formatRepConditions(rep, units)}
-            trailing={<RepSpeed rep={rep} bestKind={rep.id === bestRepId ? 'allTime' : null} />}
+            trailing={<RepSpeed rep={rep} bestKind={rep.id === bestRepId ? 'allTimeBest' : null} />}
             onPress={() => navigation.navigate('RepDetail', { repId: rep.id })}
           />
         </Card>
@@ -53,7 +54,8 @@ function TrendRepList({
 }
 
 export function TrendView(props: TrendViewProps): ReactNode {
-  const card = <TrendCard reps={props.reps} />;
+  const [metric, setMetric] = useState<TrendMetric>('peakSpeedMs');
+  const card = <TrendCard reps={props.reps} selectedMetric={metric} onSelectMetric={setMetric} />;
   if (useSizeClass() !== 'expanded') return <TrendRepList {...props} header={card} />;
   return (
     <Row flex={1} gap="lg" align="stretch">
