@@ -122,13 +122,13 @@ export function createExerciseSchema(
   return z.custom<ExerciseFormValues>().transform((values, context) => {
     const selection = resolveSelection(values);
 
-    function parseField<T>(name: NumberFieldName | 'name', schema: z.ZodType<T, string>): T {
+    function parseField<T>(name: NumberFieldName | 'name', schema: z.ZodType<T, string>): T | null {
       const result = schema.safeParse(values[name]);
       if (result.success) return result.data;
       for (const { message } of result.error.issues) {
         context.addIssue({ code: 'custom', path: [name], message });
       }
-      return z.NEVER;
+      return null;
     }
 
     const numbers = mapValues(getNumberFields(selection, units), (field, name) => {
@@ -139,8 +139,8 @@ export function createExerciseSchema(
       const isUnedited = hasSameUnit && values[name] !== '' && values[name] === initialValues[name];
       return isUnedited ? initialExercise[name] : parseField(name, createFieldSchema(field));
     });
-    const name = parseField('name', nameSchema);
-    // The preset always applies and is required, so it is null only beside an issue.
+    // Both are required, so they are null only beside an issue, which discards the result.
+    const name = parseField('name', nameSchema) ?? z.NEVER;
     const presetValue = numbers.presetValue ?? z.NEVER;
     return { ...selection, ...numbers, name, presetValue, synchro: values.synchro };
   });

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/Flex';
@@ -13,7 +14,6 @@ import { ControlBar } from '@/screens/control/ControlBar';
 import { LaneStrips } from '@/screens/control/LaneStrips';
 import { useSessionState } from '@/screens/control/SessionContext';
 import { ResultCard } from '@/screens/live/result/ResultCard';
-import { noop } from 'es-toolkit';
 import { FitCard } from './FitCard';
 import { FitWarnings } from './FitWarnings';
 import { DEFAULT_DECREMENT_PCT, PrescriptionCard } from './PrescriptionCard';

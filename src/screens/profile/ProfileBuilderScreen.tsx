@@ -7,7 +7,6 @@ import { SessionContext, useTrainingSession } from '@/screens/control/SessionCon
 import { useControlScreen } from '@/screens/control/useControlScreen';
 import type { ScreenProps } from '@/screens/routes';
 import { AthleteProfileBuilder } from './AthleteProfileBuilder';
-import { ProfileBuilderHeader } from './ProfileBuilderHeader';
 import { SquadProfileBuilder } from './SquadProfileBuilder';
 import { useProfileDrafts, useProfileSession } from './useProfileDrafts';
 

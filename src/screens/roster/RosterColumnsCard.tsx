@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
 import { Column, Row } from '@/components/Flex';
-import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/layout';
 
 const COLUMNS = [

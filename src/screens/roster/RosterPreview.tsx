@@ -24,10 +24,11 @@ interface RosterPreviewProps extends Omit<RosterSummaryProps, 'duplicateCount'> 
 
 export function RosterPreview({
   sourceName,
+  roster,
   onCancel,
   ...summaryProps
 }: RosterPreviewProps): ReactNode {
-  const { athletes, errors } = summaryProps.roster;
+  const { athletes, errors } = roster;
   const athletesQuery = useAthletes();
   const storedAthletes = athletesQuery.data;
   const duplicates = useMemo(
@@ -76,7 +77,7 @@ export function RosterPreview({
               maintainVisibleContentPosition={{ disabled: true }}
               ItemSeparatorComponent={Divider}
               ListHeaderComponent={
-                <RosterSummary {...summaryProps} duplicateCount={duplicates.size} />
+                <RosterSummary {...summaryProps} roster={roster} duplicateCount={duplicates.size} />
               }
             />
           </Card>
