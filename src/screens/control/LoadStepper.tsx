@@ -26,6 +26,7 @@ export function LoadStepper({ caption }: { caption?: string }): ReactNode {
 
   const sourceText = joinDetails([
     caption ?? (loadSource && formatLoadSource(loadSource, units)),
+    loadKg === null && (lane.status === 'arming' ? 'Confirming…' : 'No load yet'),
     // A phone has no room for the machine chip.
     isCompact && formatLaneName(lane),
   ]);

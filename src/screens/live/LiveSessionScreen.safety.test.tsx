@@ -83,6 +83,15 @@ describe('Stop', () => {
     expect(screen.getByRole('button', { name: 'Stop' })).toBeEnabled();
     expect(getActivity()).toBe('armed');
   });
+
+  test('stays on screen, with the load unchanged, after the subscription lapses', async () => {
+    const { app, getActivity } = await renderArmedSession();
+    app.server.setSubscriptionActive(COACH.email, false);
+    await applyChange(() => app.coachServices.subscription.checkSubscription());
+    expect(app.coachServices.subscription.state.getValue()).toMatchObject({ status: 'lapsed' });
+    expect(screen.getByRole('button', { name: 'Stop' })).toBeEnabled();
+    expect(getActivity()).toBe('armed');
+  });
 });
 
 describe('Arm', () => {

@@ -64,15 +64,15 @@ export function SessionSetupForm({ options, preselection }: SessionSetupFormProp
         <Column flex={1}>
           <ScrollContent>
             {isCompact && squadCard}
-            <ExercisesCard
-              exercises={exercises}
-              selectedIds={exerciseIds}
-              onChange={setExerciseIds}
-            />
             <MachinesCard
               machines={connectedMachines}
               excludedIds={excludedMachineIds}
               onChange={setExcludedMachineIds}
+            />
+            <ExercisesCard
+              exercises={exercises}
+              selectedIds={exerciseIds}
+              onChange={setExerciseIds}
             />
           </ScrollContent>
         </Column>

@@ -1,0 +1,32 @@
+import { range } from 'es-toolkit';
+import { buildAthlete } from '@tests/support/factories';
+import type { Collection } from './athleteCollections';
+import { findSquadName, listDefaultSquadIds, listMemberIds } from './squadSelection';
+
+const GROUP: Collection = { kind: 'group', id: 'sprint', name: 'Sprint group' };
+const TAG: Collection = { kind: 'tag', id: 'u18', name: 'U18' };
+const ATHLETES = [
+  buildAthlete({ id: 'amara', groupIds: [GROUP.id], tagIds: [TAG.id] }),
+  buildAthlete({ id: 'jonas', groupIds: [GROUP.id] }),
+  buildAthlete({ id: 'mei' }),
+];
+
+test.each([
+  [40, 40],
+  [41, 0],
+])('a club of %d starts with %d athletes selected', (athleteCount, expectedCount) => {
+  const athletes = range(athleteCount).map(() => buildAthlete());
+  expect(listDefaultSquadIds(athletes)).toHaveLength(expectedCount);
+});
+
+test('lists a member of two collections once', () => {
+  expect(listMemberIds(ATHLETES, [GROUP, TAG])).toEqual(['amara', 'jonas']);
+});
+
+test('names a squad after the collection with exactly its members', () => {
+  expect(findSquadName(['jonas', 'amara'], ATHLETES, [TAG, GROUP])).toBe('Sprint group');
+});
+
+test('gives no name to a squad that matches no collection', () => {
+  expect(findSquadName(['jonas', 'mei'], ATHLETES, [TAG, GROUP])).toBeNull();
+});
