@@ -25,7 +25,7 @@ const MIN_PEAK_FORCE_N = 50;
 
 /** Returns typical maxima for a rep at `totalLoadKg`, so that the axes rarely change during it. */
 export function estimateMaxima(category: Category, totalLoadKg: number): Sample {
-  const [timeS, speedMs] = category === 'strength' ? [20, 1.5] : [6, 9];
+  const [timeS, speedMs] = category === 'strength' ? [20, 1.5] : [7, 9];
   const forceN = Math.max(totalLoadKg * PEAK_FORCE_N_PER_KG, MIN_PEAK_FORCE_N);
   return { timeS, speedMs, forceN, powerW: forceN * speedMs };
 }

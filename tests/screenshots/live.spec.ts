@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 import {
   expect,
   fillField,
@@ -9,6 +10,8 @@ import {
   test,
 } from '@tests/e2e/support/fixtures';
 import { connectMachines, recordRep, startSession } from '@tests/e2e/support/liveSession';
+import { buildAthlete, buildExercise } from '@tests/support/factories';
+import { WINDOW_SIZES } from '@tests/support/windowSizes';
 import { captureScreen } from './captureScreen';
 import { signInToDemo } from './signInToDemo';
 
@@ -47,7 +50,9 @@ test('live session on one lane', async ({ page }) => {
     await recordRep(page, firstName);
   await captureScreen(page, 'live-result');
   await captureSheet(page, 'Session options', 'live-options');
-  await captureSheet(page, 'Rank by', 'live-ranking-metrics');
+  await pressButton(page, 'Rank by');
+  await captureScreen(page, 'live-ranking-metrics', ['portrait-tablet', 'tablet']);
+  await pressButton(page, 'Close');
   await pressButton(page, 'Session options');
   await captureSheet(page, 'Add a latecomer', 'live-latecomer');
 
@@ -66,7 +71,7 @@ test('live session on one lane', async ({ page }) => {
   await captureScreen(page, 'live-recording');
   await pressButton(page, 'Stop');
 
-  await page.setViewportSize({ width: 390, height: 844 });
+  await page.setViewportSize(WINDOW_SIZES.phone);
   await pressButton(page, 'Show ranking');
   await captureScreen(page, 'live-ranking', ['small-phone', 'phone']);
   await pressButton(page, 'Close');
@@ -96,4 +101,30 @@ test('live session on two lanes', async ({ page }) => {
   await page.evaluate(() => towline.simulator.getMachine('lane-1').powerOff());
   await expect(getText(page, 'Reconnecting…')).toBeVisible();
   await captureScreen(page, 'live-reconnecting');
+});
+
+test('live session with 40 athletes, long names and imperial units', async ({ page }) => {
+  const longName = 'Aaliyah-Konstantina Featherstonehaugh-Papadopoulos de Vries';
+  const records = {
+    athletes: range(16).map((index) => buildAthlete({ name: `${longName} ${index}` })),
+    exercise: buildExercise({
+      name: 'Three-point start with a late acceleration and a long run-out',
+    }),
+  };
+  await page.evaluate(async ({ athletes, exercise }) => {
+    const { coachScope, preferences } = towline.services;
+    const scope = coachScope.state.getValue();
+    if (scope.status !== 'open') throw new Error(`The coach scope is ${scope.status}.`);
+    const { repositories } = scope.services;
+    for (const athlete of athletes) await repositories.athletes.createAthlete(athlete);
+    await repositories.exercises.createExercise(exercise);
+    await preferences.updatePreferences({ massUnit: 'lb', speedUnit: 'mph', distanceUnit: 'yd' });
+  }, records);
+  await connectMachines(page, 'Lane 1', 'Rack 1');
+  await startSession(page, 'Three-point start', 'Heavy start 20 m', 'Free sprint 40 m', 'Squat');
+  await recordRep(page, 'Aaliyah-Konstantina');
+  await captureScreen(page, 'live-long-names');
+  await pressButton(page, /^Switch to/);
+  await recordRep(page, 'Aaliyah-Konstantina');
+  await captureScreen(page, 'live-strength');
 });

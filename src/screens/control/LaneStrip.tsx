@@ -32,12 +32,14 @@ export function LaneStrip({ lane }: { lane: LaneState }): ReactNode {
   const repAthlete = useSessionState(({ athletes }) =>
     athletes.find(({ id }) => id === rep?.athleteId),
   );
+  const focusedExerciseId = useSessionState((state) => state.focusedLane.exercise?.id);
   const status = describeStatus(lane);
   const laneName = formatLaneName(lane);
   const athleteName = lane.athlete?.name ?? 'No athlete';
   const planText = joinDetails([
     lane.loadKg !== null && units.load.formatValue(lane.loadKg),
     MODE_LABELS[lane.mode],
+    lane.exercise?.id !== focusedExerciseId && lane.exercise?.name,
   ]);
   return (
     <Card style={styles.card}>

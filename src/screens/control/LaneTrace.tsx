@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { LiveTrace, type ReferenceTrace } from '@/components/trace/LiveTrace';
 import { estimateMaxima, type TraceSource } from '@/domain/liveTrace';
 import { useUnits } from '@/hooks/useUnits';
@@ -20,11 +21,18 @@ export function LaneTrace({ finishedSource, reference = null }: LaneTraceProps):
     ({ focusedLane: { settings, machines } }) => (settings?.loadKg ?? 0) * machines.length,
   );
   return (
-    <LiveTrace
-      source={finishedSource ?? liveSource}
-      initialMaxima={finishedSource ? null : estimateMaxima(category, totalLoadKg)}
-      reference={reference}
-      units={units}
-    />
+    <View style={styles.trace}>
+      <LiveTrace
+        source={finishedSource ?? liveSource}
+        initialMaxima={finishedSource ? null : estimateMaxima(category, totalLoadKg)}
+        reference={reference}
+        units={units}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The least height at which the labels of three panels do not overlap.
+  trace: { flexGrow: 1, minHeight: 180 },
+});

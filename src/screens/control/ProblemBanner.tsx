@@ -11,9 +11,14 @@ import { type Fixes, useProblemFixes } from './useProblemFixes';
 export function ProblemBanner(): ReactNode {
   const units = useUnits();
   const { controls } = useTrainingSession();
-  const { problem, athlete, exercise } = useSessionState((state) => state.focusedLane);
+  const { problem, athlete, exercise, nextAthleteId } = useSessionState(
+    (state) => state.focusedLane,
+  );
   const { listFixes, fixSheet } = useProblemFixes();
   const { openLoadSheet, loadSheet } = useLoadSheet();
+  const setLoadFix = { label: 'Set load', onPress: openLoadSheet };
+  const skipFixes =
+    nextAthleteId === null ? [] : [{ label: 'Skip', onPress: () => controls.skipAthlete() }];
 
   function listLaneFixes(laneProblem: ArmProblem): Fixes {
     switch (laneProblem.type) {
@@ -31,10 +36,13 @@ export function ProblemBanner(): ReactNode {
           { label: 'Confirm limit', onPress: () => controls.confirmSpeedLimit() },
         ];
       case 'missingVariableCurve':
+        return [setLoadFix];
+      case 'missingBodyMass':
+        return skipFixes;
       case 'missingProfile':
       case 'unusableProfile':
       case 'targetSpeedTooHigh':
-        return [{ label: 'Set load', onPress: openLoadSheet }];
+        return [...skipFixes, setLoadFix];
       default:
         return [];
     }

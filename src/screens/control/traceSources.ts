@@ -1,7 +1,7 @@
 import { isRepInProgress } from '@/domain/controlStatus';
-import type { Sample } from '@/domain/entities';
+import type { Rep, Sample } from '@/domain/entities';
 import type { TraceSource } from '@/domain/liveTrace';
-import { alignSamplesAtOnset, type Movement } from '@/domain/motion';
+import { alignSamplesAtOnset } from '@/domain/motion';
 import { TraceBuffer } from '@/services/training/TraceBuffer';
 import { useSessionState } from './SessionContext';
 
@@ -14,9 +14,10 @@ export function useLiveSource(): TraceSource {
   );
 }
 
-/** Returns the trace of a finished rep, from its onset. */
-export function createFinishedSource(samples: readonly Sample[], movement: Movement): TraceSource {
+/** Returns the trace of `rep` from its onset to its finish, without the run-out after it. */
+export function createFinishedSource(samples: readonly Sample[], rep: Rep): TraceSource {
+  const endTimeS = rep.finishTimeS ?? Infinity;
   const buffer = new TraceBuffer();
-  buffer.appendSamples(alignSamplesAtOnset(samples, movement));
+  buffer.appendSamples(alignSamplesAtOnset(samples, rep).filter(({ timeS }) => timeS <= endTimeS));
   return buffer;
 }

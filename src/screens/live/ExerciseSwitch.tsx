@@ -55,6 +55,7 @@ export function ExerciseSwitch(): ReactNode {
             weight="bold"
             align="center"
             numberOfLines={2}
+            style={styles.name}
           >
             {name}
           </AppText>
@@ -77,7 +78,8 @@ export function ExerciseSwitch(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  title: { justifyContent: 'center', paddingHorizontal: SPACING.sm },
+  title: { paddingHorizontal: SPACING.sm },
+  name: { flex: 1 },
   chips: { gap: SPACING.sm },
   chip: { flexShrink: 1 },
   arrow: { marginHorizontal: -SPACING.sm },

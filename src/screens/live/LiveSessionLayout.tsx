@@ -31,20 +31,24 @@ export function LiveSessionLayout(): ReactNode {
   const { dismissedRepId, selectAthlete } = useAthleteSelection();
   useControlScreen(session);
 
+  const rankingProps = { metric, dismissedRepId, onChangeMetric: setMetric };
   const isCompact = sizeClass === 'compact';
   const isExpanded = sizeClass === 'expanded';
   return (
     <Screen footer={<ControlBar leading={<ModeSwitch />} />}>
-      <SessionHeader>
-        {isCompact && <RankingButton metric={metric} onChangeMetric={setMetric} />}
-      </SessionHeader>
+      <SessionHeader>{isCompact && <RankingButton {...rankingProps} />}</SessionHeader>
       {!isExpanded && (
         <AthleteGrid
           variant={isTall && !isCompact ? 'stacked' : 'strip'}
           onSelectAthlete={selectAthlete}
         />
       )}
-      <Row flex={1} gap="lg" align="stretch" style={styles.panes}>
+      <Row
+        flex={1}
+        gap="lg"
+        align="stretch"
+        style={isExpanded ? styles.expandedPanes : styles.panes}
+      >
         {isExpanded && (
           <View style={styles.athletes}>
             <AthleteGrid variant="sidebar" onSelectAthlete={selectAthlete} />
@@ -59,7 +63,7 @@ export function LiveSessionLayout(): ReactNode {
         </Column>
         {!isCompact && (
           <View style={styles.ranking}>
-            <RankingCard metric={metric} onChangeMetric={setMetric} />
+            <RankingCard {...rankingProps} />
           </View>
         )}
       </Row>
@@ -69,6 +73,7 @@ export function LiveSessionLayout(): ReactNode {
 
 const styles = StyleSheet.create({
   panes: { paddingBottom: SPACING.md },
+  expandedPanes: { paddingBottom: SPACING.xl },
   athletes: { flex: 27 },
   result: { flex: 51 },
   ranking: { flex: 22 },

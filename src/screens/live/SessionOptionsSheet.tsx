@@ -94,14 +94,14 @@ export function SessionOptionsSheet({
         />
         <SwitchRow
           title="Advance after each rep"
-          subtitle="Selects the next athlete, without arming"
+          subtitle="Next athlete, not armed"
           leading={<RoundIcon name="repeat" />}
           value={isAutoAdvanceEnabled}
           onChange={(isEnabled) => session.setAutoAdvance(isEnabled)}
         />
         <SwitchRow
           title="Speak results"
-          subtitle="Reads out the name and peak speed"
+          subtitle="Name and peak speed"
           leading={<RoundIcon name="volume-high" />}
           value={speaksResults}
           onChange={saveSpeech.run}

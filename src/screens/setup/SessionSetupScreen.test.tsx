@@ -87,7 +87,7 @@ test('blocks only the athlete who has no body mass', async () => {
   await renderLiveSession({ athletes: [{ ...AMARA, bodyMassKg: null }, JONAS] });
   await pressButton('Start anyway');
   expect(screen.getByRole('button', { name: 'Arm for Amara' })).toBeDisabled();
-  await pressControl('radio', /^Jonas/);
+  await pressButton('Skip');
   expect(screen.getByRole('button', { name: 'Arm for Jonas' })).toBeEnabled();
 });
 

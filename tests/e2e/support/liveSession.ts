@@ -18,6 +18,9 @@ export async function startSession(page: Page, ...checkedNames: string[]) {
   await expect(getButton(page, 'Start')).toBeVisible();
   for (const name of checkedNames) await page.getByRole('checkbox', { name }).first().check();
   await pressButton(page, 'Start');
+  const startAnywayButton = getButton(page, 'Start anyway');
+  await expect(getButton(page, 'Stop').or(startAnywayButton)).toBeVisible();
+  if (await startAnywayButton.isVisible()) await startAnywayButton.click();
   await expect(getButton(page, 'Stop')).toBeVisible();
 }
 

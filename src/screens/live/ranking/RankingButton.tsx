@@ -5,11 +5,11 @@ import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/overlays/Sheet';
 import { RANKING_METRICS } from '@/domain/ranking';
 import { useSessionState } from '@/screens/control/SessionContext';
-import { RankingList } from './RankingList';
-import { METRIC_DESCRIPTIONS, type MetricChoice } from './rankingText';
+import { RankingList, type RankingProps } from './RankingList';
+import { METRIC_DESCRIPTIONS } from './rankingText';
 
 /** Opens the ranking as a sheet, on a window that has no room for its card. */
-export function RankingButton({ metric, onChangeMetric }: MetricChoice): ReactNode {
+export function RankingButton({ metric, dismissedRepId, onChangeMetric }: RankingProps): ReactNode {
   const exerciseName = useSessionState((state) => state.focusedLane.exercise?.name);
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -28,7 +28,7 @@ export function RankingButton({ metric, onChangeMetric }: MetricChoice): ReactNo
               />
             ))}
           </ChipScroller>
-          <RankingList metric={metric} />
+          <RankingList metric={metric} dismissedRepId={dismissedRepId} />
         </Sheet>
       )}
     </>

@@ -7,10 +7,10 @@ import { SPACING } from '@/constants/layout';
 import { RANKING_METRICS } from '@/domain/ranking';
 import { joinDetails } from '@/domain/text';
 import { useSessionState } from '@/screens/control/SessionContext';
-import { RankingList } from './RankingList';
-import { METRIC_DESCRIPTIONS, type MetricChoice } from './rankingText';
+import { RankingList, type RankingProps } from './RankingList';
+import { METRIC_DESCRIPTIONS } from './rankingText';
 
-export function RankingCard({ metric, onChangeMetric }: MetricChoice): ReactNode {
+export function RankingCard({ metric, dismissedRepId, onChangeMetric }: RankingProps): ReactNode {
   const exerciseName = useSessionState((state) => state.focusedLane.exercise?.name);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
@@ -28,7 +28,7 @@ export function RankingCard({ metric, onChangeMetric }: MetricChoice): ReactNode
       }
       style={styles.card}
     >
-      <RankingList metric={metric} />
+      <RankingList metric={metric} dismissedRepId={dismissedRepId} />
       {isMenuOpen && (
         <ActionSheet
           title="Rank by"

@@ -14,20 +14,19 @@ import { useSessionState } from '@/screens/control/SessionContext';
 import { RECORD_BADGES } from '../recordBadges';
 import { getMetricUnit } from './rankingText';
 
-export function RankingRow({
-  entry,
-  metric,
-}: {
+interface RankingRowProps {
   entry: RankingEntry;
   metric: RankingMetric;
-}): ReactNode {
+  isHighlighted: boolean;
+}
+
+export function RankingRow({ entry, metric, isHighlighted }: RankingRowProps): ReactNode {
   const colors = useColors();
   const units = useUnits();
   const { rep } = entry;
   const athlete = useSessionState(({ athletes }) =>
     athletes.find(({ id }) => id === rep.athleteId),
   );
-  const isActive = useSessionState(({ focusedLane }) => focusedLane.athlete?.id === rep.athleteId);
   const exerciseMode = useSessionState(({ focusedLane }) => focusedLane.exercise?.mode);
   const unit = getMetricUnit(metric, units);
   return (
@@ -36,7 +35,7 @@ export function RankingRow({
       role="listitem"
       gap="xs"
       align="flex-start"
-      style={[styles.row, isActive && { backgroundColor: colors.primaryTint }]}
+      style={[styles.row, isHighlighted && { backgroundColor: colors.primaryTint }]}
     >
       <AppText isNumeric variant="detail" color="secondaryText" style={styles.rank}>
         {entry.rank}

@@ -3,11 +3,6 @@ import type { RankingMetric } from '@/domain/ranking';
 import { formatChangePct } from '@/domain/trend';
 import type { Unit, Units } from '@/domain/units';
 
-export interface MetricChoice {
-  metric: RankingMetric;
-  onChangeMetric: (metric: RankingMetric) => void;
-}
-
 interface MetricDescription {
   label: string;
   icon: IconName;

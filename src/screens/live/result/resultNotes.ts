@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { ProfileFit, Rep } from '@/domain/entities';
-import { MODE_LABELS } from '@/domain/labels';
+import { formatRepConditions } from '@/domain/historyText';
 import { calculateProfileDeviation, formatProfileDeviation } from '@/domain/profileDeviation';
 import { isTargetReached, type RepAssessment } from '@/domain/ranking';
 import { joinDetails } from '@/domain/text';
@@ -26,10 +26,10 @@ export function formatImprovement(
   return `${speed.formatValue(rep.peakSpeedMs - beatenRep.peakSpeedMs)} on previous best`;
 }
 
-function formatBest({ peakSpeedMs, mode, loadKg }: Rep, { speed, load }: Units): string {
+function formatBest(rep: Rep, units: Units): string {
   return joinDetails([
-    `Best ${speed.formatValue(peakSpeedMs)}`,
-    `${MODE_LABELS[mode]} ${load.formatValue(loadKg)}`,
+    `Best ${units.speed.formatValue(rep.peakSpeedMs)}`,
+    formatRepConditions(rep, units),
   ]);
 }
 

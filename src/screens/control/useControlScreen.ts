@@ -13,12 +13,10 @@ import { useResultAnnouncements } from './useResultAnnouncements';
  * the display stays on and no overlay covers Stop. Leaving it stops every machine.
  */
 export function useControlScreen(session: TrainingSession): void {
-  const services = useCoachServices();
-  const { machines, training } = services;
+  const { machines, training } = useCoachServices();
   const navigation = useStackNavigation();
   const isFocused = useIsFocused();
   const isAnyMachineLoaded = useObservable(machines.isAnyMachineLoaded);
-  const Footer = useCallback(() => <OverlayStop services={services} />, [services]);
 
   useFocusEffect(useCallback(() => training.openControlScreen(session), [session, training]));
   // Focus is lost only after a render; this listener runs within the back action's own handler.
@@ -26,6 +24,6 @@ export function useControlScreen(session: TrainingSession): void {
     () => navigation.addListener('beforeRemove', () => machines.stopAllMachines()),
     [machines, navigation],
   );
-  useOverlayFooter(isFocused && isAnyMachineLoaded ? Footer : null);
+  useOverlayFooter(isFocused && isAnyMachineLoaded ? OverlayStop : null);
   useResultAnnouncements(session);
 }
