@@ -31,7 +31,8 @@ export const expoDevice: Device = {
     // Many tablets have no vibration motor.
     HAPTIC_PLAYERS[pattern]().catch(noop);
   },
-  speakText: (text) => speak(text, { language: 'en' }),
+  // With its own audio session, iOS lowers the coach's music instead of stopping it.
+  speakText: (text) => speak(text, { language: 'en', useApplicationAudioSession: false }),
   setKeepAwake(isEnabled) {
     const applyKeepAwake = isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake;
     // Android rejects both calls after it has destroyed the activity, which also ends the lock.

@@ -7,6 +7,7 @@ import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { useColors } from './theme';
 import { Touchable } from './Touchable';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 export interface BannerProps {
   title: string;
@@ -25,6 +26,7 @@ export function Banner({
 }: BannerProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
+  useIosAnnouncement(tone === 'danger' ? title : undefined);
   return (
     <Row wrap justify="flex-end" style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Row accessible role="alert" aria-live="polite" gap="md" style={styles.content}>
@@ -64,9 +66,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
+  // No `flexShrink`: with it, Yoga ignores the basis of a row's only flexible child and never wraps.
   content: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 200,
     minHeight: SIZES.touchTarget - SPACING.sm,
     paddingVertical: SPACING.sm,

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { describeWriteFailure } from './describeWriteFailure';
 import { showErrorToast } from './overlays/toast';
 
 interface Action<Parameters extends unknown[]> {
@@ -23,9 +24,7 @@ export function useAction<Parameters extends unknown[]>(
     isRunningRef.current = true;
     setIsRunning(true);
     task(...parameters)
-      .catch(() =>
-        showErrorToast(failureTitle, 'Check that the device has free storage, then try again.'),
-      )
+      .catch((error: unknown) => showErrorToast(failureTitle, describeWriteFailure(error)))
       .finally(() => {
         isRunningRef.current = false;
         setIsRunning(false);

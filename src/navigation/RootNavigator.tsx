@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { DialogOutlet } from '@/components/overlays/DialogOutlet';
+import { DialogLayer } from '@/components/overlays/DialogLayer';
 import { OverlayProvider } from '@/components/overlays/OverlayContext';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import { CoachServicesContext } from '@/contexts/CoachServicesContext';
@@ -36,8 +36,11 @@ function CoachNavigator({ services, isNewSignIn }: CoachNavigatorProps): ReactNo
     <CoachServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <OverlayProvider>
-          <CoachStack isSubscriptionRequired={isNewSignIn && !services.coach.subscriptionActive} />
-          <DialogOutlet />
+          <DialogLayer>
+            <CoachStack
+              isSubscriptionRequired={isNewSignIn && !services.coach.subscriptionActive}
+            />
+          </DialogLayer>
         </OverlayProvider>
       </QueryClientProvider>
     </CoachServicesContext>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Flex';
+import { useIosAnnouncement } from '@/components/useIosAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -16,6 +17,7 @@ export function Field({
   errorMessage,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useIosAnnouncement(errorMessage);
   return (
     <Column gap="xs">
       <AppText variant="detail" weight="semibold">

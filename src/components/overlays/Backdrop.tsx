@@ -12,20 +12,17 @@ import { useColors } from '@/components/theme';
 import { useOverlayState } from './OverlayContext';
 
 interface BackdropProps {
-  /** Hides the views behind it from screen readers, where no `Modal` does that already. */
-  isModal?: boolean;
   onPress: () => void;
   contentStyle: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Dims the window behind a sheet or dialog, and keeps the overlay footer above the keyboard. */
-export function Backdrop({ isModal, onPress, contentStyle, children }: BackdropProps): ReactNode {
+export function Backdrop({ onPress, contentStyle, children }: BackdropProps): ReactNode {
   const colors = useColors();
   const { Footer } = useOverlayState();
   return (
     <KeyboardAvoidingView
-      aria-modal={isModal}
       behavior="padding"
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
     >

@@ -31,7 +31,7 @@ export function ConfirmationDialog({
   }, [resolve]);
 
   return (
-    <Backdrop isModal onPress={() => resolve(false)} contentStyle={styles.backdrop}>
+    <Backdrop onPress={() => resolve(false)} contentStyle={styles.backdrop}>
       <Card role="alertdialog" aria-label={title} style={styles.dialog}>
         <AppText role="heading" variant="subheading">
           {title}

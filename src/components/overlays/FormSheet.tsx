@@ -2,6 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { describeWriteFailure } from '@/components/describeWriteFailure';
 import { Row } from '@/components/Flex';
 import { useConfirmation } from './OverlayContext';
 import { Sheet, type SheetProps } from './Sheet';
@@ -25,18 +26,18 @@ export function FormSheet({
   ...sheetProps
 }: FormSheetProps): ReactNode {
   const requestConfirmation = useConfirmation();
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const isWritingRef = useRef(false);
 
   async function runWrite(write: () => Promise<unknown>): Promise<void> {
     // A second press during the write would create the record twice.
     if (isWritingRef.current) return;
     isWritingRef.current = true;
-    setHasFailed(false);
+    setFailureMessage(null);
     try {
       await write();
-    } catch {
-      setHasFailed(true);
+    } catch (error) {
+      setFailureMessage(describeWriteFailure(error));
     } finally {
       isWritingRef.current = false;
     }
@@ -57,12 +58,8 @@ export function FormSheet({
 
   const footer = (
     <>
-      {hasFailed && (
-        <Banner
-          tone="danger"
-          title="Couldn’t save this change"
-          message="Check that the device has free storage, then try again."
-        />
+      {failureMessage !== null && (
+        <Banner tone="danger" title="Couldn’t save this change" message={failureMessage} />
       )}
       <Row gap="md">
         {onDelete && (

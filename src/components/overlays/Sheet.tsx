@@ -9,7 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { useColors, useSizeClass } from '@/components/theme';
 import { RADIUS, SIZES, SPACING } from '@/constants/layout';
 import { Backdrop } from './Backdrop';
-import { DialogOutlet } from './DialogOutlet';
+import { DialogLayer } from './DialogLayer';
 import { useOverlayState } from './OverlayContext';
 import { ToastOutlet } from './toast';
 
@@ -61,50 +61,53 @@ export function Sheet({
       onRequestClose={() => (confirmation ? confirmation.resolve(false) : onClose())}
     >
       <GestureHandlerRootView>
-        <Backdrop onPress={onClose} contentStyle={backdropStyle}>
-          <Animated.View
-            style={[
-              styles.panel,
-              isCompact ? [styles.compactPanel, { paddingBottom: bottomInset }] : styles.widePanel,
-              hasList && styles.fill,
-              { backgroundColor: colors.surface },
-              slideStyle,
-            ]}
-          >
-            <Row gap="sm" style={styles.header}>
-              <Column flex={1}>
-                <AppText role="heading" variant="subheading" numberOfLines={2}>
-                  {title}
-                </AppText>
-                {!!subtitle && (
-                  <AppText variant="detail" color="secondaryText" numberOfLines={3}>
-                    {subtitle}
+        <DialogLayer>
+          <Backdrop onPress={onClose} contentStyle={backdropStyle}>
+            <Animated.View
+              style={[
+                styles.panel,
+                isCompact
+                  ? [styles.compactPanel, { paddingBottom: bottomInset }]
+                  : styles.widePanel,
+                hasList && styles.fill,
+                { backgroundColor: colors.surface },
+                slideStyle,
+              ]}
+            >
+              <Row gap="sm" style={styles.header}>
+                <Column flex={1}>
+                  <AppText role="heading" variant="subheading" numberOfLines={2}>
+                    {title}
                   </AppText>
-                )}
-              </Column>
-              <IconButton
-                icon="close"
-                label="Close"
-                color="secondaryText"
-                onPress={() => onClose()}
-              />
-            </Row>
-            {hasList ? (
-              <View style={[styles.body, styles.fill]}>{children}</View>
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.body, styles.scrollBody]}
-              >
-                {children}
-              </ScrollView>
-            )}
-            {!!footer && (
-              <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
-            )}
-          </Animated.View>
-        </Backdrop>
-        <DialogOutlet />
+                  {!!subtitle && (
+                    <AppText variant="detail" color="secondaryText" numberOfLines={3}>
+                      {subtitle}
+                    </AppText>
+                  )}
+                </Column>
+                <IconButton
+                  icon="close"
+                  label="Close"
+                  color="secondaryText"
+                  onPress={() => onClose()}
+                />
+              </Row>
+              {hasList ? (
+                <View style={[styles.body, styles.fill]}>{children}</View>
+              ) : (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={[styles.body, styles.scrollBody]}
+                >
+                  {children}
+                </ScrollView>
+              )}
+              {!!footer && (
+                <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
+              )}
+            </Animated.View>
+          </Backdrop>
+        </DialogLayer>
         <ToastOutlet />
       </GestureHandlerRootView>
     </Modal>
@@ -122,7 +125,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xl,
     paddingRight: SPACING.sm,
     paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACING.md,
   },
   body: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
   scrollBody: { gap: SPACING.lg, paddingBottom: SPACING.xl },

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Flex';
 import { type Option, SegmentedControl } from '@/components/forms/SegmentedControl';
@@ -28,7 +29,13 @@ export function LabelControl({ machine }: { machine: MachineSummary }): ReactNod
         options={OPTIONS}
         value={machine.label ?? 'none'}
         onChange={labelling.run}
+        style={styles.control}
       />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Yoga would give a row of growing segments all the available width.
+  control: { width: 180 },
+});
