@@ -22,6 +22,7 @@ describe('layout', () => {
     ['name and surname', 'Name,Surname,Mass,YOB\nZoë,Núñez,64.5,2010\nJo,Lind,79,2004'],
     ['decomposed accents', 'Name,Mass,YOB\nZoë Núñez,64.5,2010\nJo Lind,79,2004'.normalize('NFD')],
     ['a repeated header', 'Name,Mass,YOB\nZoë Núñez,64.5,2010\nName,Mass,YOB\nJo Lind,79,2004'],
+    ['trailing commas', 'Name,Mass,YOB\nZoë Núñez,64.5,2010,\nJo Lind,79,2004,'],
     ['a separator row', 'Name,Mass,YOB\n-----\nZoë Núñez,64.5,2010\nJo Lind,79,2004'],
     ['a totals row', 'Name,Mass,YOB\nZoë Núñez,64.5,2010\nJo Lind,79,2004\nAverage,71.75,2007'],
   ])('reads a roster with %s', (_, text) => {
@@ -150,6 +151,13 @@ describe('errors', () => {
     expect(parseRoster(text)).toMatchObject({
       athletes: [],
       errors: [{ rowNumber: null, message: expect.stringContaining(expectedMessage) }],
+    });
+  });
+
+  test('does not read an unquoted 65,5 before an empty cell as 65', () => {
+    expect(parseRoster('Name,Weight,Notes\nJo,65,5,')).toMatchObject({
+      athletes: [],
+      errors: [{ rowNumber: 2 }],
     });
   });
 

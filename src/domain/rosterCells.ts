@@ -5,7 +5,7 @@ import { parseDecimal } from './parseDecimal';
 import { CENTIMETRES_PER_INCH, KILOGRAMS_PER_POUND } from './units';
 
 type CellSchema = z.ZodType<number, string>;
-export type CellResult = z.ZodSafeParseResult<number>;
+type CellResult = z.ZodSafeParseResult<number>;
 
 const MISSING_VALUE_PATTERN = /^(?:[-–—?.]*|#?n\/?a|nan|null|none|unknown|tb[acd])$/i;
 const MASS_UNIT_PATTERN = /(kg|kilo|kilogram|lb|pound)s?\.?$/i;

@@ -15,6 +15,7 @@ import { createSearchKey, normalizeName } from './text';
 import type { UnitPreferences } from './units';
 
 const SUMMARY_NAME_PATTERN = /^(?:(?:grand |sub)?totals?|sum|average|avg|mean):?$/i;
+const DECIMAL_COMMA_PATTERN = /^\s*\d+,\d{1,2}\s*$/;
 const MAX_QUOTED_LENGTH = 30;
 
 export interface RosterAthlete extends Pick<
@@ -59,13 +60,23 @@ export function hasUnitlessMass(row: RosterRow, columns: RosterColumn[]): boolea
   return listFilledCells(row, unitlessColumns).some(({ text }) => !hasMassUnit(text));
 }
 
+/** Whether an unquoted delimiter has split a value. A trailing delimiter alone is harmless. */
+function hasSplitCell({ cells }: RosterRow, { headings, columns }: RosterTable): boolean {
+  if (cells.length <= headings.length) return false;
+  const hasSplitDecimal = columns.some(
+    ({ field, index }) =>
+      field === 'bodyMass' && DECIMAL_COMMA_PATTERN.test(cells.slice(index, index + 2).join(',')),
+  );
+  return hasSplitDecimal || cells.slice(headings.length).join('').trim() !== '';
+}
+
 /** Returns the athlete in `row`, or a message that names each unreadable cell. */
 export function parseRosterRow(
   row: RosterRow,
   table: RosterTable,
   defaultMassUnit: UnitPreferences['massUnit'],
 ): RosterAthlete | string {
-  if (row.cells.slice(table.headings.length).join('').trim() !== '') {
+  if (hasSplitCell(row, table)) {
     return 'There are more cells than headings. Put quotation marks around a value that contains a comma, such as "65,5".';
   }
   const cells = listFilledCells(row, table.columns);
