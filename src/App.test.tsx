@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import * as units from '@/domain/units';
 import { createInMemorySqlFiles } from '@dev/sql/createInMemorySqlFiles';
 import { buildAthlete } from '@tests/support/factories';
+import { renderLiveSession } from '@tests/support/liveSession';
 import { COACH, renderApp } from '@tests/support/renderApp';
 import { advanceTime, applyChange, openTab, pressButton } from '@tests/support/userActions';
 
@@ -52,4 +54,36 @@ it('opens the database on a retry after a storage failure', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByRole('tab', { name: 'Athletes' })).toBeVisible();
+});
+
+describe('a rendering error', () => {
+  /** Arms a machine, then makes the live screen's next render throw. */
+  async function crashWhileArmed() {
+    const session = await renderLiveSession();
+    await pressButton('Arm for Amara');
+    expect(session.machine.state.getValue().activity).toBe('armed');
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const createUnits = jest.spyOn(units, 'createUnits').mockImplementation(() => {
+      throw new Error('Simulated rendering error.');
+    });
+    await applyChange(() => session.app.services.preferences.updatePreferences({ massUnit: 'lb' }));
+    createUnits.mockRestore();
+    consoleError.mockRestore();
+    return session;
+  }
+
+  it('stops the armed machine', async () => {
+    const { machine } = await crashWhileArmed();
+
+    expect(screen.getByText('Something went wrong')).toBeVisible();
+    expect(machine.state.getValue().activity).toBe('idle');
+  });
+
+  it('keeps the session for a retry', async () => {
+    await crashWhileArmed();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Session in progress')).toBeVisible();
+  });
 });

@@ -5,6 +5,7 @@ import {
   FONT_FAMILIES,
   type FontWeight,
   MAX_FONT_SCALE,
+  MAX_SCALABLE_FONT_SIZE,
   TEXT_VARIANTS,
   type TextVariant,
 } from '@/constants/typography';
@@ -31,6 +32,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
+      allowFontScaling={TEXT_VARIANTS[variant].fontSize <= MAX_SCALABLE_FONT_SIZE}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles.text,

@@ -12,6 +12,8 @@ export const FONT_FAMILIES = {
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
 export const MAX_FONT_SCALE = 1.3;
+/** Larger text is legible as it is, and would not fit a phone if the system enlarged it. */
+export const MAX_SCALABLE_FONT_SIZE = 32;
 
 const { regular, semibold, bold, extrabold } = FONT_FAMILIES;
 
@@ -25,9 +27,9 @@ export const TEXT_VARIANTS = {
   heading: { fontFamily: bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },
   title: { fontFamily: bold, fontSize: 28, lineHeight: 35, letterSpacing: -0.5 },
   display: { fontFamily: bold, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
-  prescription: { fontFamily: extrabold, fontSize: 56, lineHeight: 66, letterSpacing: -1.5 },
-  result: { fontFamily: extrabold, fontSize: 72, lineHeight: 82, letterSpacing: -2 },
-  largeResult: { fontFamily: extrabold, fontSize: 88, lineHeight: 100, letterSpacing: -3 },
+  prescription: { fontFamily: extrabold, fontSize: 56, lineHeight: 66 },
+  result: { fontFamily: extrabold, fontSize: 72, lineHeight: 82 },
+  largeResult: { fontFamily: extrabold, fontSize: 88, lineHeight: 100 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

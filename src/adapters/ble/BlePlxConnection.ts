@@ -23,7 +23,7 @@ export class BlePlxConnection implements BleConnection {
   ) {
     // The callback's error is always null on Android, so it cannot tell a loss from a request.
     this.disconnectionSubscription = manager.onDeviceDisconnected(request.deviceId, () => {
-      void this.drop();
+      void this.dropConnection();
     });
   }
 
@@ -60,7 +60,7 @@ export class BlePlxConnection implements BleConnection {
       characteristicUuid,
       (error, characteristic) => {
         // An error ends the monitor permanently, and only a new connection subscribes again.
-        if (error) void this.drop();
+        if (error) void this.dropConnection();
         else if (!this.closing) listener(toByteArray(characteristic?.value ?? ''));
       },
     );
@@ -75,7 +75,7 @@ export class BlePlxConnection implements BleConnection {
   }
 
   /** Disconnects, and reports the connection as lost unless it was already closed. */
-  drop(): Promise<void> {
+  dropConnection(): Promise<void> {
     if (this.closing) return this.closing;
     const closing = this.disconnect();
     this.request.onConnectionLost();

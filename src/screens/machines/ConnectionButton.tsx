@@ -30,7 +30,7 @@ interface ConnectionButtonProps extends Pick<ButtonProps, 'style'> {
 export function ConnectionButton({ machine, style }: ConnectionButtonProps): ReactNode {
   const { machines } = useCoachServices();
   const { id, name, status } = machine;
-  const disconnection = useAction(`Couldn’t disconnect ${name}`, () =>
+  const disconnectMachine = useAction(`Couldn’t disconnect ${name}`, () =>
     machines.disconnectMachine(id),
   );
 
@@ -58,8 +58,8 @@ export function ConnectionButton({ machine, style }: ConnectionButtonProps): Rea
       aria-label={isConnected ? `Disconnect ${name}` : `Cancel connecting to ${name}`}
       variant="neutral"
       style={style}
-      isBusy={disconnection.isRunning}
-      onPress={disconnection.run}
+      isBusy={disconnectMachine.isRunning}
+      onPress={disconnectMachine.run}
     />
   );
 }

@@ -16,7 +16,7 @@ const OPTIONS: Option<LabelChoice>[] = [
 
 export function LabelControl({ machine }: { machine: MachineSummary }): ReactNode {
   const { machines } = useCoachServices();
-  const labelling = useAction('Couldn’t save the label', (choice: LabelChoice) =>
+  const saveLabel = useAction('Couldn’t save the label', (choice: LabelChoice) =>
     machines.setLabel(machine.id, choice === 'none' ? null : choice),
   );
   return (
@@ -28,7 +28,7 @@ export function LabelControl({ machine }: { machine: MachineSummary }): ReactNod
         label={`Synchro label of ${machine.name}`}
         options={OPTIONS}
         value={machine.label ?? 'none'}
-        onChange={labelling.run}
+        onChange={saveLabel.run}
         style={styles.control}
       />
     </Row>

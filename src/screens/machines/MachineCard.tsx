@@ -46,7 +46,7 @@ export function MachineCard({ machine }: { machine: MachineSummary }): ReactNode
   const metrics = listMetrics(machine, useUnits(), useCurrentTime());
   const { id, name, type, status } = machine;
 
-  const removal = useAction(`Couldn’t forget ${name}`, async () => {
+  const forgetMachine = useAction(`Couldn’t forget ${name}`, async () => {
     const isConfirmed = await requestConfirmation({
       title: `Forget ${name}?`,
       message: 'It leaves this list and loses its label. Results recorded on it are kept.',
@@ -83,7 +83,7 @@ export function MachineCard({ machine }: { machine: MachineSummary }): ReactNode
             aria-label={`Forget ${name}`}
             variant="neutral"
             style={styles.button}
-            onPress={removal.run}
+            onPress={forgetMachine.run}
           />
         )}
         <ConnectionButton machine={machine} style={styles.button} />
