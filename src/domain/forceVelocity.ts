@@ -17,7 +17,7 @@ export interface ForceVelocityProfile extends SprintModel {
 export type ForceVelocityFailure =
   'notResisted' | 'missingBodyMass' | 'heavyLoad' | 'noPlateau' | 'poorFit' | 'missingHeight';
 
-export type ForceVelocityResult =
+type ForceVelocityResult =
   { profile: ForceVelocityProfile } | { profile: null; failure: ForceVelocityFailure };
 
 interface Body {

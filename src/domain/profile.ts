@@ -4,7 +4,7 @@ import type { ProfileFit, ProfilePoint } from './entities';
 import type { Units } from './units';
 
 export type LoadSpeedPoint = Pick<ProfilePoint, 'loadKg' | 'peakSpeedMs'>;
-export type ProfileWarning = 'nonPositiveSlope' | 'poorFit' | 'narrowLoadSpan';
+type ProfileWarning = 'nonPositiveSlope' | 'poorFit' | 'narrowLoadSpan';
 
 export const MIN_DISTINCT_LOAD_COUNT = 3;
 

@@ -3,10 +3,7 @@ import type { Category, Rep, Sample } from './entities';
 import { createSpeedTrace, type Motion, type Movement, trimToOnset } from './motion';
 import { findPeak, findPeakMagnitude, integrateSeries } from './series';
 
-export interface RepMetrics extends Pick<
-  Rep,
-  'peakSpeedMs' | 'peakForceN' | 'peakPowerW' | 'durationS'
-> {
+interface RepMetrics extends Pick<Rep, 'peakSpeedMs' | 'peakForceN' | 'peakPowerW' | 'durationS'> {
   distanceM: number;
 }
 

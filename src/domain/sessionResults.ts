@@ -2,14 +2,14 @@ import { groupBy, maxBy } from 'es-toolkit';
 import type { Athlete, Rep } from './entities';
 
 /** From the highest distinction: the athlete's all-time best, the squad's, the athlete's own. */
-export type BestKind = 'allTimeBest' | 'sessionBest' | 'athleteBest';
+type BestKind = 'allTimeBest' | 'sessionBest' | 'athleteBest';
 
 export interface RepResult {
   rep: Rep;
   bestKind: BestKind | null;
 }
 
-export interface ExerciseResults {
+interface ExerciseResults {
   exerciseId: string;
   exerciseName: string;
   results: RepResult[];

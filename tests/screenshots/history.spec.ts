@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { WINDOW_SIZES } from '@tests/support/windowSizes';
 import {
   expect,
   fillField,
@@ -10,6 +9,7 @@ import {
   signIn,
   test,
 } from '@tests/e2e/support/fixtures';
+import { WINDOW_SIZES } from '@tests/support/windowSizes';
 import { captureScreen } from './captureScreen';
 import { signInToDemo } from './signInToDemo';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { createLinearAxis } from '@/domain/axes';
 import { Path } from 'react-native-svg';
+import { createLinearAxis } from '@/domain/axes';
 import type { ProfileFit } from '@/domain/entities';
 import { type LoadSpeedPoint, predictSpeed } from '@/domain/profile';
 import { findPeak } from '@/domain/series';

@@ -5,6 +5,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import type { StoredTrace } from '@/domain/storedTrace';
 import type { Units } from '@/domain/units';
 import { AppText } from '../AppText';
+import { Badge } from '../Badge';
 import { Row } from '../Flex';
 import { useColors } from '../theme';
 import type { Plot } from './chartLayout';
@@ -27,6 +28,7 @@ interface ChannelCursorProps extends Omit<TraceCursorProps, 'plots'> {
 const DRAG_THRESHOLD = 8;
 const DOT_SIZE = 12;
 const READOUT_HEIGHT = 28;
+const TIME_WIDTH = 100;
 
 function ChannelCursor({
   trace,
@@ -58,12 +60,12 @@ function ChannelCursor({
             vs {unit.formatNumber(comparedValue)}
           </AppText>
         )}
-        {channel === TRACE_CHANNELS[0] && (
-          <AppText isNumeric variant="caption" color="secondaryText">
-            at {units.time.formatValue(timeS)}
-          </AppText>
-        )}
       </Row>
+      {channel === TRACE_CHANNELS.at(-1) && (
+        <Row justify="center" style={[styles.time, { left, top: plot.bottom }]}>
+          <Badge label={units.time.formatValue(timeS)} tone="primary" />
+        </Row>
+      )}
     </>
   );
 }
@@ -118,6 +120,12 @@ const styles = StyleSheet.create({
     margin: -DOT_SIZE / 2,
     borderRadius: RADIUS.round,
     borderWidth: 2,
+  },
+  time: {
+    position: 'absolute',
+    width: TIME_WIDTH,
+    marginLeft: -TIME_WIDTH / 2,
+    marginTop: SPACING.xs,
   },
   readout: {
     position: 'absolute',

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { buildProfile } from '@tests/support/factories';
 import { renderHistory } from '@tests/support/history';
+import { setWindowSize } from '@tests/support/setWindowSize';
 import {
   concatTraces,
   createLegTrace,
@@ -116,6 +117,15 @@ it("overlays another athlete's rep", async () => {
   await pressButton(/Jonas Lind/);
   await pressButton(/8\.12/);
   expect(await screen.findByText('Dashed: 8.12 m/s by Jonas Lind')).toBeOnTheScreen();
+});
+
+it('keeps the overlay when the tablet is rotated', async () => {
+  const { createRep } = await openRep();
+  await createRep({ peakSpeedMs: 8.12 });
+  await pressButton('Compare');
+  await pressButton(/8\.12/);
+  await applyChange(() => setWindowSize('portrait-tablet'));
+  expect(screen.getByText(/^Dashed: 8\.12/)).toBeOnTheScreen();
 });
 
 it("charts the trend of the athlete's fastest rep in each session", async () => {

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { createLocalSession } from '@/services/training/localSessions';
 import { buildSession } from '@tests/support/factories';
 import { renderHistory } from '@tests/support/history';
 import { renderApp } from '@tests/support/renderApp';
 import { setWindowSize } from '@tests/support/setWindowSize';
 import { applyChange, openTab, pressButton, pressControl } from '@tests/support/userActions';
-import { createLocalSession } from '@/services/training/localSessions';
 
 describe('the list', () => {
   it('offers to start a session when there is none', async () => {
@@ -102,7 +102,7 @@ describe('the detail', () => {
 
   it('asks for a subscription before repeating a session', async () => {
     const { app } = await renderHistory();
-    app.network.setConnected(false);
+    await applyChange(() => app.network.setConnected(false));
     jest.setSystemTime(new Date('2027-02-01'));
     await pressButton('Repeat session');
     expect(await screen.findByRole('heading', { name: 'Subscription required' })).toBeOnTheScreen();

@@ -67,9 +67,9 @@ export function SessionRow({
   const sizeClass = useSizeClass();
   const resumeSession = useResumeSession(session);
   const { startedAt, bestRep } = session;
+  const opensScreen = sizeClass !== 'expanded';
   const rowProps = {
     leading: <DateTile timestamp={startedAt} isSelected={isSelected} />,
-    hasChevron: sizeClass !== 'expanded',
     'aria-selected': isSelected,
     style: [styles.row, isSelected && { backgroundColor: colors.primaryTint }],
   };
@@ -78,6 +78,7 @@ export function SessionRow({
     return (
       <ListRow
         {...rowProps}
+        hasChevron={opensScreen}
         title={session.name ?? formatTimeOfDay(startedAt)}
         subtitle={formatSessionContents(session)}
         trailing={bestRep && <RepSpeed rep={bestRep} bestKind={null} />}
@@ -88,6 +89,7 @@ export function SessionRow({
   return (
     <ListRow
       {...rowProps}
+      hasChevron={opensScreen && !resumeSession}
       title={getSessionTitle(session)}
       subtitle={joinDetails([
         !resumeSession && formatTimeOfDay(startedAt),
