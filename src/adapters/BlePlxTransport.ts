@@ -78,7 +78,7 @@ export class BlePlxTransport implements BleTransport {
     await this.waitForRadioState();
     // Android disconnects a connected device first. Doing so here, and waiting, keeps the end of
     // the previous connection from being taken for the end of this one.
-    await this.connections.get(deviceId)?.drop();
+    await this.connections.get(deviceId)?.dropConnection();
 
     let connection: BlePlxConnection | undefined;
     try {
