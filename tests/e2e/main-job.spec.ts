@@ -44,11 +44,11 @@ test('a rep is recorded, survives a restart and reaches PostgreSQL', async ({
   const resultText = await test.step('record a rep while the server is unreachable', async () => {
     expectedConsolePatterns.push(/net::ERR_FAILED/);
     await page.route('**/sync/push', (route) => route.abort());
+    const canvas = page.getByRole('img', { name: /trace/i }).locator('canvas');
+    const emptyPicture = await canvas.screenshot();
     await pressButton(page, 'Arm for Amara');
     await expect(getText(page, 'Recording')).toBeVisible();
-    const canvas = page.getByRole('img', { name: /trace/i }).locator('canvas');
-    const earlierPicture = await canvas.screenshot();
-    await expect.poll(async () => earlierPicture.equals(await canvas.screenshot())).toBe(false);
+    await expect.poll(async () => emptyPicture.equals(await canvas.screenshot())).toBe(false);
 
     await expect(rankingRow).toHaveText(/^1Amara Okafor\d\.\d\d m\/s8\.0 kg.*All-time best$/);
     await expect(getButton(page, /^Backup: .*Pending 1$/)).toBeVisible();

@@ -6,7 +6,6 @@ import {
   getButton,
   getText,
   pressButton,
-  signIn,
   test,
 } from '@tests/e2e/support/fixtures';
 import { connectMachines, recordRep, startSession } from '@tests/e2e/support/liveSession';

@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import type { Athlete, Exercise } from '@/domain/entities';
 import { REARM_DELAY_MILLIS } from '@/screens/control/ArmButton';
 import { buildAthlete, buildExercise } from './factories';

@@ -6,9 +6,10 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { FormSheet } from '@/components/overlays/FormSheet';
 import { showErrorToast } from '@/components/overlays/toast';
+import { SIGNED_NUMBER_KEYBOARD } from '@/constants/keyboards';
 import { MODE_LABELS } from '@/domain/labels';
-import { roundLoad } from '@/domain/load';
 import { createLoadFormSchema, createLoadFormValues, listLoadFields } from '@/domain/liveLoadForm';
+import { roundLoad } from '@/domain/load';
 import { formatShortLoad } from '@/domain/loadText';
 import { joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
@@ -74,8 +75,7 @@ export function LoadSheet({ onClose }: { onClose: () => void }): ReactNode {
           unit={unit?.symbol}
           autoFocus={name === focusedField?.name}
           selectTextOnFocus
-          // The decimal keypad has no minus sign.
-          keyboardType={name === 'gainKgPerMps' ? 'numbers-and-punctuation' : 'decimal-pad'}
+          keyboardType={name === 'gainKgPerMps' ? SIGNED_NUMBER_KEYBOARD : 'decimal-pad'}
           onSubmitEditing={() => void applyValues()}
         />
       ))}

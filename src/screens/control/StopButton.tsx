@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
-import { Button, type ButtonProps } from '@/components/Button';
+import { View, type ViewProps } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Button } from '@/components/Button';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
 
-/** Stops every machine. It is never disabled. */
-export function StopButton({ style }: Pick<ButtonProps, 'style'>): ReactNode {
+/**
+ * Stops every machine, and is never disabled. It acts on touch as well as on press, because a
+ * finger that slides off never completes a press, and a screen reader sends only the press.
+ */
+export function StopButton({ style }: Pick<ViewProps, 'style'>): ReactNode {
   const { device } = useAppServices();
   const { machines } = useCoachServices();
 
@@ -13,16 +18,20 @@ export function StopButton({ style }: Pick<ButtonProps, 'style'>): ReactNode {
     device.playHaptic('warning');
   }
 
+  // A Pressable receives no touch while another finger is on the screen; a gesture handler does.
+  const touch = Gesture.LongPress().withTestId('stop-touch').runOnJS(true).onBegin(stopMachines);
   return (
-    <Button
-      isLarge
-      label="Stop"
-      icon="stop"
-      variant="danger"
-      // A finger that slides off never completes a press, and a screen reader sends only the press.
-      onPressIn={stopMachines}
-      onPress={stopMachines}
-      style={style}
-    />
+    <GestureDetector gesture={touch}>
+      <View collapsable={false} style={style}>
+        <Button
+          isLarge
+          label="Stop"
+          icon="stop"
+          variant="danger"
+          onPressIn={() => machines.stopAllMachines()}
+          onPress={stopMachines}
+        />
+      </View>
+    </GestureDetector>
   );
 }

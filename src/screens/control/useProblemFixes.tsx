@@ -3,8 +3,8 @@ import type { BannerProps } from '@/components/Banner';
 import type { ArmProblem } from '@/domain/armProblem';
 import type { Athlete, Exercise } from '@/domain/entities';
 import { AthleteFormSheet } from '@/screens/athletes/AthleteFormSheet';
-import { useOpenTraining } from '@/screens/history/useOpenTraining';
 import { ExerciseFormSheet } from '@/screens/exercises/ExerciseFormSheet';
+import { useOpenTraining } from '@/screens/history/useOpenTraining';
 import { MachineSheet } from '@/screens/machines/MachineSheet';
 import { useStackNavigation } from '@/screens/routes';
 

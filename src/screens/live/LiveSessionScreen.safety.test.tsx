@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildProfile } from '@tests/support/factories';
 import { AMARA, JONAS, recordRep, renderLiveSession } from '@tests/support/liveSession';
 import { COACH } from '@tests/support/renderApp';
@@ -31,6 +32,12 @@ describe('Stop', () => {
   test('disarms as soon as it is touched', async () => {
     const { getActivity } = await renderArmedSession();
     await applyChange(() => fireEvent(screen.getByRole('button', { name: 'Stop' }), 'pressIn'));
+    expect(getActivity()).toBe('idle');
+  });
+
+  test('disarms on a touch that reaches only its gesture, as a second finger does', async () => {
+    const { getActivity } = await renderArmedSession();
+    await applyChange(() => fireGestureHandler(getByGestureTestId('stop-touch')));
     expect(getActivity()).toBe('idle');
   });
 

@@ -8,8 +8,8 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { formatProblem } from '@/domain/armProblem';
 import type { SetupProblem } from '@/domain/setupProblems';
 import { useUnits } from '@/hooks/useUnits';
-import { useOpenTraining } from '@/screens/history/useOpenTraining';
 import { useProblemFixes } from '@/screens/control/useProblemFixes';
+import { useOpenTraining } from '@/screens/history/useOpenTraining';
 
 interface SetupProblemsSheetProps {
   problems: SetupProblem[];

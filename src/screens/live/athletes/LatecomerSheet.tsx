@@ -7,8 +7,8 @@ import { useAction } from '@/components/useAction';
 import { formatCount } from '@/domain/text';
 import { useAthletes } from '@/hooks/athleteQueries';
 import { AthleteFormSheet } from '@/screens/athletes/AthleteFormSheet';
-import { useSessionState, useTrainingSession } from '@/screens/control/SessionContext';
 import { MemberList } from '@/screens/athletes/collections/MemberList';
+import { useSessionState, useTrainingSession } from '@/screens/control/SessionContext';
 
 /** Adds existing or new athletes to the running session. */
 export function LatecomerSheet({ onClose }: { onClose: () => void }): ReactNode {

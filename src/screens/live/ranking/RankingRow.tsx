@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   bar: { height: 4, borderRadius: RADIUS.round },
   details: { minHeight: 22 },
-  load: { flexGrow: 1 },
+  load: { flexGrow: 1, flexShrink: 0 },
 });
