@@ -22,10 +22,12 @@ export interface TraceSource {
 
 const PEAK_FORCE_N_PER_KG = 15;
 const MIN_PEAK_FORCE_N = 50;
+/** A heavier load slows the athlete, so power does not keep rising with it. */
+const TYPICAL_PEAK_POWER_W = 1000;
 
 /** Returns typical maxima for a rep at `totalLoadKg`, so that the axes rarely change during it. */
 export function estimateMaxima(category: Category, totalLoadKg: number): Sample {
   const [timeS, speedMs] = category === 'strength' ? [20, 1.5] : [7, 9];
   const forceN = Math.max(totalLoadKg * PEAK_FORCE_N_PER_KG, MIN_PEAK_FORCE_N);
-  return { timeS, speedMs, forceN, powerW: forceN * speedMs };
+  return { timeS, speedMs, forceN, powerW: Math.min(forceN * speedMs, TYPICAL_PEAK_POWER_W) };
 }

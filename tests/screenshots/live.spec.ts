@@ -14,6 +14,8 @@ import { WINDOW_SIZES } from '@tests/support/windowSizes';
 import { captureScreen } from './captureScreen';
 import { signInToDemo } from './signInToDemo';
 
+const RUN_UP_MILLIS = 2000;
+
 async function captureSheet(page: Page, buttonName: string | RegExp, screenName: string) {
   await pressButton(page, buttonName);
   await captureScreen(page, screenName);
@@ -56,19 +58,22 @@ test('live session on one lane', async ({ page }) => {
   await captureSheet(page, 'Add a latecomer', 'live-latecomer');
 
   await page.evaluate(() => towline.simulator.setConditions({ isAutoStartEnabled: false }));
-  await pressButton(page, /^Load /);
-  // The heaviest load makes the run last long enough to capture every variant.
-  await fillField(page, 'Load', '45');
-  await captureScreen(page, 'live-load-entry');
-  await pressButton(page, 'Apply');
+  await captureSheet(page, /^Load /, 'live-load-entry');
   await pressButton(page, 'Arm for Noah');
   await captureScreen(page, 'live-armed');
   await pressButton(page, 'End session');
   await captureScreen(page, 'live-end-dialog');
   await pressButton(page, 'Keep training');
-  await page.evaluate(() => towline.simulator.getMachine('lane-1').startRun());
-  await captureScreen(page, 'live-recording');
   await pressButton(page, 'Stop');
+  // One run is too short for every size.
+  for (const sizeName of Object.keys(WINDOW_SIZES)) {
+    await pressButton(page, /^Arm for/);
+    await expect(getButton(page, 'Armed')).toBeVisible();
+    await page.evaluate(() => towline.simulator.getMachine('lane-1').startRun());
+    await page.waitForTimeout(RUN_UP_MILLIS);
+    await captureScreen(page, 'live-recording', [sizeName]);
+  }
+  await expect(getButton(page, /^Arm for/)).toBeEnabled();
 
   await page.setViewportSize(WINDOW_SIZES.phone);
   await pressButton(page, 'Show ranking');

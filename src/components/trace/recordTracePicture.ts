@@ -36,7 +36,7 @@ function drawLine(canvas: SkCanvas, path: SkPath, style: ChannelStyle): void {
   paint.setColor(Skia.Color(style.color));
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeWidth(style.lineWidth);
-  paint.setStrokeJoin(StrokeJoin.Round);
+  paint.setStrokeJoin(StrokeJoin.Bevel);
   canvas.drawPath(path, paint);
   paint.dispose();
   path.dispose();
@@ -52,6 +52,8 @@ function drawArea(canvas: SkCanvas, path: SkPath, { color, top, bottom }: Channe
     null,
     TileMode.Clamp,
   );
+  // The line covers the area's edge, and anti-aliasing a large concave path is slow.
+  paint.setAntiAlias(false);
   paint.setShader(gradient);
   paint.setAlphaf(AREA_OPACITY);
   canvas.drawPath(path, paint);

@@ -31,7 +31,7 @@ export function ControlBar({ leading, loadCaption }: ControlBarProps): ReactNode
       </Column>
       <Row gap={isCompact ? 'md' : 'xl'} style={isExpanded && styles.fill}>
         <ArmButton isLarge lane={lane} style={styles.arm} />
-        <StopButton style={styles.stop} />
+        <StopButton style={styles.fill} />
       </Row>
     </Column>
   );
@@ -41,6 +41,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl },
   fill: { flex: 1 },
   settings: { flex: 1.2 },
-  stop: { flex: 1, minWidth: 116 },
   arm: { flex: 2 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '@/components/Button';
 import { useAppServices } from '@/contexts/AppServicesContext';
@@ -22,7 +22,7 @@ export function StopButton({ style }: Pick<ViewProps, 'style'>): ReactNode {
   const touch = Gesture.LongPress().withTestId('stop-touch').runOnJS(true).onBegin(stopMachines);
   return (
     <GestureDetector gesture={touch}>
-      <View collapsable={false} style={style}>
+      <View collapsable={false} style={[styles.target, style]}>
         <Button
           isLarge
           label="Stop"
@@ -35,3 +35,7 @@ export function StopButton({ style }: Pick<ViewProps, 'style'>): ReactNode {
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minWidth: 116 },
+});
