@@ -13,16 +13,20 @@ export function formatDayAndTime(timestamp: Timestamp, now: number): string {
   return `${formatDay(timestamp, now)}, ${formatTimeOfDay(timestamp)}`;
 }
 
-/** Returns "Resisted · 8.0 kg · Left"; a synchro load reads "2 × 8.0 kg". */
+/** Returns "8.0 kg" or, for a synchro rep, "2 × 8.0 kg". */
+export function formatRepLoad(rep: Pick<Rep, 'loadKg' | 'machineIds'>, units: Units): string {
+  const load = units.load.formatValue(rep.loadKg);
+  return rep.machineIds.length > 1 ? `${rep.machineIds.length} × ${load}` : load;
+}
+
+/** Returns "Resisted · 8.0 kg · Left". */
 export function formatRepConditions(
   rep: Pick<Rep, 'mode' | 'loadKg' | 'bodySide' | 'machineIds'>,
   units: Units,
 ): string {
-  const machineCount = rep.machineIds.length;
-  const load = units.load.formatValue(rep.loadKg);
   return joinDetails([
     MODE_LABELS[rep.mode],
-    machineCount > 1 ? `${machineCount} × ${load}` : load,
+    formatRepLoad(rep, units),
     rep.bodySide && BODY_SIDE_LABELS[rep.bodySide],
   ]);
 }

@@ -24,7 +24,7 @@ export interface Motion extends SpeedTrace {
 
 /** 1.3 Hz removes the speed ripple of each stride; a lift needs 10 Hz to keep its peak. */
 const CUTOFFS_HZ: Record<Category, number> = { sprint: 1.3, changeOfDirection: 1.3, strength: 10 };
-const ONSET_SPEED_MS = 0.2;
+export const ONSET_SPEED_MS = 0.2;
 
 export function createSpeedTrace(
   samples: readonly Sample[],

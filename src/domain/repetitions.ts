@@ -4,7 +4,7 @@ import { createSpeedTrace, type SpeedTrace } from './motion';
 import { findPeak, integrateSeries, resampleChannel } from './series';
 
 /** The concentric phase of one repetition: the leg in the exercise's direction. */
-interface Repetition {
+export interface Repetition {
   rangeM: number;
   meanSpeedMs: number;
   peakSpeedMs: number;

@@ -1,3 +1,6 @@
+/** On a linear profile, load × speed is greatest at half of v0. */
+export const PEAK_POWER_DECREMENT_PCT = 50;
+
 /** Returns the name of the quality that sprints at a speed decrement of `decrementPct` train. */
 export function getTrainingZoneLabel(decrementPct: number): string {
   if (decrementPct <= 10) return 'Technique zone';

@@ -1,5 +1,5 @@
 import { buildRep } from '@tests/support/factories';
-import { calculateTrendChangePct, formatChangePct } from './trend';
+import { calculateTrendChangePct, formatChangePct, getSignedLoad } from './trend';
 
 const heavyRep = buildRep({ loadKg: 20, peakSpeedMs: 6 });
 const latestRep = buildRep({ loadKg: 8, peakSpeedMs: 8.4 });
@@ -9,8 +9,20 @@ it('measures the change from the first rep at the latest load', () => {
   expect(calculateTrendChangePct(reps, 'peakSpeedMs')).toBeCloseTo(5);
 });
 
-it('has no change without an earlier rep at the latest load', () => {
-  expect(calculateTrendChangePct([heavyRep, latestRep], 'peakSpeedMs')).toBeNull();
+it.each([
+  { loadKg: 20 },
+  { machineIds: ['a', 'b'] },
+  { mode: 'assisted' },
+  { bodySide: 'left' },
+  { exerciseDistanceM: 20 },
+])('measures no change from a rep with %j', (changes) => {
+  expect(
+    calculateTrendChangePct([{ ...latestRep, ...changes }, latestRep], 'peakSpeedMs'),
+  ).toBeNull();
+});
+
+it('gives assistance a negative load', () => {
+  expect(getSignedLoad(buildRep({ mode: 'assisted', loadKg: 3 }))).toBe(-3);
 });
 
 it('has no change in time when the latest rep did not finish', () => {

@@ -1,23 +1,32 @@
 import type { Rep } from './entities';
+import { getTotalLoad } from './profileDeviation';
 
 export type TrendMetric = 'peakSpeedMs' | 'peakForceN' | 'peakPowerW' | 'finishTimeS';
 
+/** Returns the load of all machines, negative when it assists. */
+export function getSignedLoad(rep: Rep): number {
+  return rep.mode === 'assisted' ? -getTotalLoad(rep) : getTotalLoad(rep);
+}
+
+function haveSameConditions(first: Rep, second: Rep): boolean {
+  return (
+    first.mode === second.mode &&
+    getTotalLoad(first) === getTotalLoad(second) &&
+    first.bodySide === second.bodySide &&
+    first.exerciseDistanceM === second.exerciseDistanceM
+  );
+}
+
 /**
  * Returns the percentage change of `metric` to the last of `reps` (oldest first) from the first
- * with the same mode, load and side. Across loads, a change would measure the load.
+ * under the same conditions. Otherwise the change would measure the conditions, not the athlete.
  */
 export function calculateTrendChangePct(reps: readonly Rep[], metric: TrendMetric): number | null {
   const latest = reps.at(-1);
   if (!latest) return null;
   const baseline = reps
     .slice(0, -1)
-    .find(
-      (rep) =>
-        rep.mode === latest.mode &&
-        rep.loadKg === latest.loadKg &&
-        rep.bodySide === latest.bodySide &&
-        rep[metric] !== null,
-    );
+    .find((rep) => haveSameConditions(rep, latest) && rep[metric] !== null);
   const baselineValue = baseline?.[metric];
   const latestValue = latest[metric];
   return baselineValue && latestValue !== null ? (latestValue / baselineValue - 1) * 100 : null;

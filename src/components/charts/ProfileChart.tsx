@@ -1,7 +1,8 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 import { createLinearAxis } from '@/domain/axes';
-import type { ProfileFit } from '@/domain/entities';
+import type { Profile, ProfileFit } from '@/domain/entities';
 import { type LoadSpeedPoint, predictSpeed } from '@/domain/profile';
 import { findPeak } from '@/domain/series';
 import { formatCount, joinDetails } from '@/domain/text';
@@ -18,13 +19,14 @@ interface ProfileChartProps {
   fit: ProfileFit | null;
   prescription?: { decrementPct: number; loadKg: number } | null;
   /** Drawn in grey behind the profile. */
-  earlierProfiles?: readonly (ProfileFit & { points: readonly LoadSpeedPoint[] })[];
+  comparedProfile?: Profile;
+  earlierProfiles?: readonly Profile[];
   units: Units;
 }
 
 interface ProfileMarksProps extends Pick<ProfileChartProps, 'points' | 'fit'> {
   plot: Plot;
-  isEarlier?: boolean;
+  isCompared?: boolean;
 }
 
 /** The axis ends at this multiple of the heaviest load, or a flat line would hide the runs. */
@@ -36,10 +38,10 @@ function getLinePoint(fit: ProfileFit, loadKg: number): Point {
   return { x: loadKg, y: predictSpeed(fit, loadKg) };
 }
 
-function ProfileMarks({ plot, points, fit, isEarlier = false }: ProfileMarksProps): ReactNode {
-  const markProps = { plot, color: isEarlier ? 'controlBorder' : 'speed' } as const;
+function ProfileMarks({ plot, points, fit, isCompared = false }: ProfileMarksProps): ReactNode {
+  const markProps = { plot, color: isCompared ? 'controlBorder' : 'speed' } as const;
   const runs = points.map((point) => ({ x: point.loadKg, y: point.peakSpeedMs }));
-  const runMarks = <ChartPoints {...markProps} points={runs} radius={isEarlier ? 3.5 : 6} />;
+  const runMarks = <ChartPoints {...markProps} points={runs} radius={isCompared ? 3.5 : 6} />;
   if (!fit) return runMarks;
 
   const heaviestKg = findPeak(runs.map((run) => run.x));
@@ -49,12 +51,12 @@ function ProfileMarks({ plot, points, fit, isEarlier = false }: ProfileMarksProp
   const end = getLinePoint(fit, endKg);
   return (
     <>
-      {!isEarlier && <ChartArea {...markProps} points={[start, end]} />}
-      <ChartLine {...markProps} points={[start, measuredEnd]} width={isEarlier ? 1.5 : 3} />
+      {!isCompared && <ChartArea {...markProps} points={[start, end]} />}
+      <ChartLine {...markProps} points={[start, measuredEnd]} width={isCompared ? 1.5 : 3} />
       <ChartLine
         {...markProps}
         points={[measuredEnd, end]}
-        width={isEarlier ? 1.5 : 2}
+        width={isCompared ? 1.5 : 2}
         pattern="dashed"
       />
       {runMarks}
@@ -104,11 +106,11 @@ function describeProfile({ points, fit, units }: ProfileChartProps): string {
 
 /** Peak speed against load. The line is dashed beyond the heaviest load that was run. */
 export function ProfileChart(props: ProfileChartProps): ReactNode {
-  const { points, fit, prescription, earlierProfiles = [], units } = props;
-  const fits = fit ? [fit, ...earlierProfiles] : earlierProfiles;
+  const { points, fit, prescription, comparedProfile = props.earlierProfiles?.[0], units } = props;
+  const fits = compact([fit, comparedProfile]);
   const allPoints = [
     ...points,
-    ...earlierProfiles.flatMap((profile) => profile.points),
+    ...(comparedProfile?.points ?? []),
     ...(fit ? [] : [EMPTY_CHART_LIMITS]),
   ];
   const heaviestKg = findPeak(allPoints.map((point) => point.loadKg));
@@ -122,9 +124,14 @@ export function ProfileChart(props: ProfileChartProps): ReactNode {
   function renderMarks(plot: Plot): ReactNode {
     return (
       <>
-        {earlierProfiles.map((profile, index) => (
-          <ProfileMarks key={index} isEarlier plot={plot} points={profile.points} fit={profile} />
-        ))}
+        {comparedProfile && (
+          <ProfileMarks
+            isCompared
+            plot={plot}
+            points={comparedProfile.points}
+            fit={comparedProfile}
+          />
+        )}
         <ProfileMarks plot={plot} points={points} fit={fit} />
         {fit && prescription && (
           <PrescriptionMarker

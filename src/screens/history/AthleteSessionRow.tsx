@@ -4,9 +4,9 @@ import { useSizeClass } from '@/components/theme';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import type { SessionSummary } from '@/database/repositories/SessionRepository';
 import { formatDay } from '@/domain/dates';
+import { formatCount, joinDetails } from '@/domain/text';
 import { useStackNavigation } from '@/screens/routes';
 import { RepSpeed } from './RepSpeed';
-import { formatSessionContents } from './session/formatSessionContents';
 
 interface AthleteSessionRowProps {
   /** Summarises this athlete's reps only. */
@@ -24,14 +24,16 @@ export function AthleteSessionRow({
   const { clock } = useAppServices();
   const isCompact = useSizeClass() === 'compact';
   const { id: sessionId, bestRep } = session;
+  const exercises = session.kind === 'profile' ? 'Profile test' : session.exerciseNames.join(', ');
   return (
     <ListRow
       hasChevron
       title={formatDay(session.startedAt, clock.now())}
-      subtitle={formatSessionContents(session)}
+      subtitle={joinDetails([exercises, formatCount(session.repCount, 'rep')])}
       trailing={
         bestRep && (
           <RepSpeed
+            showsConditions
             rep={bestRep}
             bestKind={isAllTimeBest ? 'allTimeBest' : null}
             isInline={!isCompact}

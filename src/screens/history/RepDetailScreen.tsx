@@ -23,7 +23,7 @@ export function RepDetailScreen({ route }: ScreenProps<'RepDetail'>): ReactNode 
         title={rep?.exerciseName ?? 'Rep'}
         subtitle={rep && formatDayAndTime(rep.recordedAt, clock.now())}
       >
-        {rep && <RepActions rep={rep} onCorrect={() => setIsCorrecting(true)} />}
+        {query.data && <RepActions report={query.data} onCorrect={() => setIsCorrecting(true)} />}
       </ScreenHeader>
       <QueryView query={query}>
         {(report) =>

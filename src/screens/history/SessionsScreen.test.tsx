@@ -56,6 +56,7 @@ describe('the list', () => {
 
 describe('an active session', () => {
   it.each(['training', 'profile'] as const)("reopens this device's %s session", async (kind) => {
+    setWindowSize('phone');
     const { app, amara, session } = await renderHistory();
     const fields = {
       kind,
@@ -66,8 +67,28 @@ describe('an active session', () => {
     await applyChange(() =>
       createLocalSession(app.repositories, buildSession({ ...fields, status: 'active' })),
     );
-    await pressButton(/^1 athlete/);
+    await pressButton(/1 athlete/);
+    await pressButton('Resume');
     expect(await screen.findByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+  });
+
+  it("lets the coach correct a rep of this device's session on a phone", async () => {
+    setWindowSize('phone');
+    const { app, amara, createRep } = await renderHistory();
+    const session = buildSession({ status: 'active', athleteIds: [amara.id] });
+    await applyChange(() => createLocalSession(app.repositories, session));
+    await createRep({ sessionId: session.id });
+    await pressButton(/1 athlete/);
+    await pressButton('Rep 1');
+    expect(await screen.findByRole('button', { name: 'Correct rep' })).toBeOnTheScreen();
+  });
+
+  it("offers no correction for a rep of another device's session", async () => {
+    const { createRep } = await renderHistory({ session: { status: 'active', endedAt: null } });
+    await createRep();
+    await pressButton('Rep 1');
+    await screen.findByRole('button', { name: 'Export samples' });
+    expect(screen.queryByRole('button', { name: 'Correct rep' })).toBeNull();
   });
 
   it("shows another device's session without a way to resume it", async () => {
@@ -85,6 +106,12 @@ describe('the detail', () => {
     expect(screen.getByRole('button', { name: 'All-time best' })).toHaveTextContent(
       /^Rep 1.*7\.84 m\/s/,
     );
+  });
+
+  it('says when the top speed was assisted', async () => {
+    const { createRep } = await renderHistory();
+    await createRep({ mode: 'assisted', peakSpeedMs: 10.2 });
+    expect(await screen.findByText('Top speed, assisted')).toBeOnTheScreen();
   });
 
   it('exports the session as CSV', async () => {
@@ -121,6 +148,13 @@ describe("an athlete's history", () => {
   it("shows only that athlete's reps", async () => {
     await openAthleteHistory();
     expect(await screen.findByRole('button', { name: /^Rep 1/ })).toHaveTextContent(/7\.84/);
+  });
+
+  it("shows each session's best with its mode and load", async () => {
+    await openAthleteHistory();
+    expect(await screen.findByRole('button', { name: 'Sprint group' })).toHaveTextContent(
+      /7\.84 m\/sResisted · 8\.0 kg/,
+    );
   });
 
   it("shows everyone's reps on request", async () => {

@@ -14,25 +14,27 @@ interface RepCorrections {
 /** Each correction of `rep` calls `onCorrected` once it is stored, and offers Undo in a toast. */
 export function useRepCorrections(rep: Rep, onCorrected: () => void): RepCorrections {
   const { reps } = useCoachServices().repositories;
-  const undo = useAction('Couldn’t undo the change', (revert: () => Promise<Rep>) => revert());
+  const undoCorrection = useAction('Couldn’t undo the change', (revert: () => Promise<Rep>) =>
+    revert(),
+  );
 
-  function offerUndo(title: string, revert: () => Promise<Rep>): void {
+  function showUndoToast(title: string, revert: () => Promise<Rep>): void {
     onCorrected();
-    showToast(title, { label: 'Undo', onPress: () => undo.run(revert) });
+    showToast(title, { label: 'Undo', onPress: () => undoCorrection.run(revert) });
   }
 
-  const move = useAction('Couldn’t move the rep', async (athlete: Athlete) => {
+  const moveRep = useAction('Couldn’t move the rep', async (athlete: Athlete) => {
     await reps.moveRep(rep.id, athlete);
     const formerAthlete = { id: rep.athleteId, bodyMassKg: rep.bodyMassKg };
-    offerUndo(`Rep moved to ${athlete.name}`, () => reps.moveRep(rep.id, formerAthlete));
+    showUndoToast(`Rep moved to ${athlete.name}`, () => reps.moveRep(rep.id, formerAthlete));
   });
 
-  const discard = useAction('Couldn’t discard the rep', async () => {
+  const discardRep = useAction('Couldn’t discard the rep', async () => {
     await reps.setRepStatus(rep.id, 'discarded');
-    offerUndo('Rep discarded', () => reps.setRepStatus(rep.id, 'valid'));
+    showUndoToast('Rep discarded', () => reps.setRepStatus(rep.id, 'valid'));
   });
 
-  const restore = useAction('Couldn’t restore the rep', async () => {
+  const restoreRep = useAction('Couldn’t restore the rep', async () => {
     const storedRep = await reps.findRepWithSamples(rep.id);
     if (storedRep && decodeSamples(storedRep.samples).length < MIN_VALID_SAMPLE_COUNT) {
       showErrorToast(
@@ -42,8 +44,8 @@ export function useRepCorrections(rep: Rep, onCorrected: () => void): RepCorrect
       return;
     }
     await reps.setRepStatus(rep.id, 'valid');
-    offerUndo('Rep restored', () => reps.setRepStatus(rep.id, 'discarded'));
+    showUndoToast('Rep restored', () => reps.setRepStatus(rep.id, 'discarded'));
   });
 
-  return { moveRep: move.run, discardRep: discard.run, restoreRep: restore.run };
+  return { moveRep: moveRep.run, discardRep: discardRep.run, restoreRep: restoreRep.run };
 }

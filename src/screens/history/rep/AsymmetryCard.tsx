@@ -33,7 +33,7 @@ function listRows(left: TurnPhases, right: TurnPhases, units: Units): ValueTable
   });
 }
 
-function explainAbsence({ rep, oppositeSideRep }: AsymmetryCardProps): string {
+function describeMissingAsymmetry({ rep, oppositeSideRep }: AsymmetryCardProps): string {
   if (rep.bodySide === null) return 'No side was chosen for this rep.';
   return oppositeSideRep
     ? 'Needs a clear turn on each side.'
@@ -48,7 +48,7 @@ export function AsymmetryCard(props: AsymmetryCardProps): ReactNode {
   if (!left || !right)
     return (
       <Card title={TITLE}>
-        <Explanation text={explainAbsence(props)} />
+        <Explanation text={describeMissingAsymmetry(props)} />
       </Card>
     );
   return (

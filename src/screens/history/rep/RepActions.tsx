@@ -4,9 +4,14 @@ import { Row } from '@/components/Flex';
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { useSizeClass } from '@/components/theme';
-import type { Rep } from '@/domain/entities';
 import { useExport } from '@/screens/export/useExport';
 import { useStackNavigation } from '@/screens/routes';
+import type { RepReport } from './useRepReport';
+
+interface RepActionsProps {
+  report: RepReport;
+  onCorrect: () => void;
+}
 
 interface RepAction {
   label: string;
@@ -15,11 +20,11 @@ interface RepAction {
   disabled?: boolean;
 }
 
-export function RepActions({ rep, onCorrect }: { rep: Rep; onCorrect: () => void }): ReactNode {
+export function RepActions({ report, onCorrect }: RepActionsProps): ReactNode {
   const navigation = useStackNavigation();
   const isCompact = useSizeClass() === 'compact';
   const exportFile = useExport();
-  const { id: repId, athleteId, exerciseId } = rep;
+  const { id: repId, athleteId, exerciseId } = report.rep;
   const actions: RepAction[] = [
     {
       label: 'Trend',
@@ -32,8 +37,10 @@ export function RepActions({ rep, onCorrect }: { rep: Rep; onCorrect: () => void
       disabled: exportFile.isRunning,
       onPress: () => exportFile.run({ type: 'samples', repId }),
     },
-    { label: 'Correct rep', icon: 'create-outline', onPress: onCorrect },
   ];
+  if (!report.isReadOnly) {
+    actions.push({ label: 'Correct rep', icon: 'create-outline', onPress: onCorrect });
+  }
   if (isCompact)
     return (
       <Row>

@@ -63,5 +63,5 @@ export function RepSummary({ report }: { report: RepReport }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  titles: { flexGrow: 1, flexBasis: 240 },
 });

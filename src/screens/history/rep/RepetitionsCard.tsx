@@ -4,8 +4,9 @@ import { type Option, SegmentedControl } from '@/components/forms/SegmentedContr
 import { MetricGrid } from '@/components/MetricGrid';
 import { ValueTable } from '@/components/ValueTable';
 import type { Direction, Sample } from '@/domain/entities';
-import { calculateRepetitions, calculateSpeedLossPct } from '@/domain/repetitions';
+import { calculateRepetitions } from '@/domain/repetitions';
 import { useUnits } from '@/hooks/useUnits';
+import { createSpeedLossMetric } from '../createSpeedLossMetric';
 import { Explanation } from './Explanation';
 
 type Statistic = 'mean' | 'peak';
@@ -37,11 +38,7 @@ export function RepetitionsCard({
   }
   const metrics = [
     { label: 'Completed', value: String(repetitions.length) },
-    {
-      label: 'Speed loss',
-      value: calculateSpeedLossPct(repetitions)?.toFixed(0) ?? null,
-      unit: '%',
-    },
+    createSpeedLossMetric(repetitions),
   ];
   const rows = repetitions.map((repetition, index) => ({
     label: String(index + 1),

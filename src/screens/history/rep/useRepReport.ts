@@ -4,6 +4,7 @@ import { findOppositeSideRep } from '@/domain/asymmetry';
 import type { Athlete, Profile, Rep, RepWithSamples } from '@/domain/entities';
 import { findProfileForRep, shouldSuggestNewProfile } from '@/domain/profileDeviation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { isActiveElsewhere } from '../isActiveElsewhere';
 
 interface ProfileContext {
   /** The profile that applied when the rep was recorded. */
@@ -16,6 +17,7 @@ export interface RepReport extends ProfileContext {
   rep: RepWithSamples;
   athlete: Athlete;
   isAllTimeBest: boolean;
+  isReadOnly: boolean;
   /** The session's quickest matching rep on the other side. */
   oppositeSideRep: RepWithSamples | null;
 }
@@ -43,21 +45,22 @@ async function readOppositeSideRep(
 async function readRepReport(repositories: Repositories, repId: string): Promise<RepReport | null> {
   const rep = await repositories.reps.findRepWithSamples(repId);
   if (!rep) return null;
-  const [athlete, best, oppositeSideRep, profileContext] = await Promise.all([
+  const [athlete, best, isReadOnly, oppositeSideRep, profileContext] = await Promise.all([
     repositories.athletes.findAthlete(rep.athleteId),
     repositories.reps.findBest({ athleteId: rep.athleteId, exerciseId: rep.exerciseId }),
+    isActiveElsewhere(repositories, rep.sessionId),
     readOppositeSideRep(repositories, rep),
     readProfileContext(repositories, rep),
   ]);
   const isAllTimeBest = best?.id === rep.id;
-  return athlete && { rep, athlete, isAllTimeBest, oppositeSideRep, ...profileContext };
+  return athlete && { rep, athlete, isAllTimeBest, isReadOnly, oppositeSideRep, ...profileContext };
 }
 
 /** The data is null if `repId` is null, or if the rep or its athlete does not exist. */
 export function useRepReport(repId: string | null): UseQueryResult<RepReport | null> {
   return useDatabaseQuery({
     queryKey: ['repReport', repId],
-    tables: ['reps', 'rep_samples', 'athletes', 'profiles'],
+    tables: ['reps', 'rep_samples', 'athletes', 'profiles', 'sessions'],
     read: (repositories) => (repId === null ? null : readRepReport(repositories, repId)),
   });
 }

@@ -13,8 +13,6 @@ import type { Timestamp } from '@/domain/entities';
 import { getSessionTitle } from '@/domain/historyText';
 import { formatCount, joinDetails } from '@/domain/text';
 import { RepSpeed } from '../RepSpeed';
-import { formatSessionContents } from './formatSessionContents';
-import { useResumeSession } from './useResumeSession';
 
 interface SessionRowProps {
   session: SessionSummary;
@@ -65,12 +63,16 @@ export function SessionRow({
 }: SessionRowProps): ReactNode {
   const colors = useColors();
   const sizeClass = useSizeClass();
-  const resumeSession = useResumeSession(session);
-  const { startedAt, bestRep } = session;
-  const opensScreen = sizeClass !== 'expanded';
+  const { kind, startedAt, bestRep } = session;
   const rowProps = {
     leading: <DateTile timestamp={startedAt} isSelected={isSelected} />,
+    subtitle: joinDetails([
+      formatTimeOfDay(startedAt),
+      !isAthleteHistory && formatCount(session.athleteIds.length, 'athlete'),
+      formatCount(session.repCount, 'rep'),
+    ]),
     'aria-selected': isSelected,
+    onPress: onSelect,
     style: [styles.row, isSelected && { backgroundColor: colors.primaryTint }],
   };
 
@@ -78,32 +80,17 @@ export function SessionRow({
     return (
       <ListRow
         {...rowProps}
-        hasChevron={opensScreen}
-        title={session.name ?? formatTimeOfDay(startedAt)}
-        subtitle={formatSessionContents(session)}
-        trailing={bestRep && <RepSpeed rep={bestRep} bestKind={null} />}
-        onPress={onSelect}
+        title={getSessionTitle(kind === 'profile' ? { kind, name: null } : session)}
+        trailing={bestRep && <RepSpeed showsConditions rep={bestRep} bestKind={null} />}
       />
     );
   }
   return (
     <ListRow
       {...rowProps}
-      hasChevron={opensScreen && !resumeSession}
+      hasChevron={sizeClass !== 'expanded'}
       title={getSessionTitle(session)}
-      subtitle={joinDetails([
-        !resumeSession && formatTimeOfDay(startedAt),
-        formatCount(session.athleteIds.length, 'athlete'),
-        formatCount(session.repCount, 'rep'),
-      ])}
-      trailing={
-        resumeSession ? (
-          <Badge label="Resume" tone="success" icon="play" />
-        ) : (
-          sizeClass === 'medium' && <ExerciseBadges names={session.exerciseNames} />
-        )
-      }
-      onPress={resumeSession ?? onSelect}
+      trailing={sizeClass === 'medium' && <ExerciseBadges names={session.exerciseNames} />}
     />
   );
 }

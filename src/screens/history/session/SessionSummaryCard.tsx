@@ -1,4 +1,5 @@
 import { differenceInMinutes } from 'date-fns';
+import { maxBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -10,7 +11,6 @@ import { createMetric, type Metric, MetricGrid } from '@/components/MetricGrid';
 import { useSizeClass } from '@/components/theme';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import { formatDayAndTime, getSessionTitle } from '@/domain/historyText';
-import { findPeak } from '@/domain/series';
 import { joinDetails } from '@/domain/text';
 import type { Units } from '@/domain/units';
 import { useUnits } from '@/hooks/useUnits';
@@ -28,17 +28,18 @@ function listMetrics(
   const durationMinutes =
     lastRep &&
     differenceInMinutes(lastRep.recordedAt, session.startedAt, { roundingMethod: 'ceil' });
-  const topSpeedMs = lastRep ? findPeak(validReps.map((rep) => rep.peakSpeedMs)) : null;
+  const fastestRep = maxBy(validReps, (rep) => rep.peakSpeedMs);
+  const speedLabel = fastestRep?.mode === 'assisted' ? 'Top speed, assisted' : 'Top speed';
   return [
     { label: 'Athletes', value: String(athleteResults.length) },
     { label: 'Reps', value: String(validReps.length) },
     { label: 'Duration', value: durationMinutes?.toString() ?? null, unit: 'min' },
-    createMetric('Top speed', topSpeedMs, units.speed),
+    createMetric(speedLabel, fastestRep?.peakSpeedMs ?? null, units.speed),
   ];
 }
 
 export function SessionSummaryCard({ report }: { report: SessionReport }): ReactNode {
-  const { session, athleteResults } = report;
+  const { session, isReadOnly, athleteResults } = report;
   const { clock } = useAppServices();
   const units = useUnits();
   const isCompact = useSizeClass() === 'compact';
@@ -47,6 +48,7 @@ export function SessionSummaryCard({ report }: { report: SessionReport }): React
   const resumeSession = useResumeSession(session);
   const athleteIds = athleteResults.map(({ athlete }) => athlete.id);
   const isActive = session.status === 'active';
+  const actionStyle = isCompact && styles.compactAction;
 
   function repeatSession(): void {
     if (session.kind === 'profile') openProfileBuilder(athleteIds);
@@ -74,23 +76,23 @@ export function SessionSummaryCard({ report }: { report: SessionReport }): React
               variant="secondary"
               isBusy={exportFile.isRunning}
               onPress={() => exportFile.run({ type: 'session', sessionId: session.id })}
-              style={styles.action}
+              style={actionStyle}
             />
           )}
-          {resumeSession && (
-            <Button label="Resume" icon="play" onPress={resumeSession} style={styles.action} />
+          {isActive && !isReadOnly && (
+            <Button label="Resume" icon="play" onPress={resumeSession} style={actionStyle} />
           )}
           {!isActive && athleteIds.length > 0 && (
             <Button
               label="Repeat session"
               variant="secondary"
               onPress={repeatSession}
-              style={styles.action}
+              style={actionStyle}
             />
           )}
         </Row>
       </Row>
-      {isActive && !resumeSession && (
+      {isReadOnly && (
         <Banner
           tone="primary"
           icon="tablet-landscape"
@@ -104,7 +106,7 @@ export function SessionSummaryCard({ report }: { report: SessionReport }): React
 }
 
 const styles = StyleSheet.create({
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  titles: { flexGrow: 1, flexBasis: 200 },
   fullWidth: { width: '100%' },
-  action: { flexGrow: 1 },
+  compactAction: { flexGrow: 1 },
 });

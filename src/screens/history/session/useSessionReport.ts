@@ -4,17 +4,20 @@ import type { Repositories } from '@/database/createRepositories';
 import type { Rep, Session } from '@/domain/entities';
 import { type AthleteResults, groupSessionResults, listValidReps } from '@/domain/sessionResults';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { isActiveElsewhere } from '../isActiveElsewhere';
 
 export interface SessionReport {
   session: Session;
+  isReadOnly: boolean;
   validReps: Rep[];
   athleteResults: AthleteResults[];
 }
 
 async function readSessionReport(
-  { sessions, reps, athletes }: Repositories,
+  repositories: Repositories,
   sessionId: string,
 ): Promise<SessionReport | null> {
+  const { sessions, reps, athletes } = repositories;
   const session = await sessions.findSession(sessionId);
   if (!session) return null;
   const sessionReps = await reps.listSessionReps(sessionId);
@@ -30,6 +33,7 @@ async function readSessionReport(
   ]);
   return {
     session,
+    isReadOnly: await isActiveElsewhere(repositories, sessionId),
     validReps: listValidReps(sessionReps),
     athleteResults: groupSessionResults(sessionAthletes, sessionReps, allTimeBests),
   };

@@ -7,8 +7,12 @@ import { type Option, SegmentedControl } from '@/components/forms/SegmentedContr
 import { createMetric, type Metric, MetricGrid } from '@/components/MetricGrid';
 import { useSizeClass } from '@/components/theme';
 import type { Rep } from '@/domain/entities';
-import { getTotalLoad } from '@/domain/profileDeviation';
-import { calculateTrendChangePct, formatChangePct, type TrendMetric } from '@/domain/trend';
+import {
+  calculateTrendChangePct,
+  formatChangePct,
+  getSignedLoad,
+  type TrendMetric,
+} from '@/domain/trend';
 import type { Quantity, Unit } from '@/domain/units';
 import { useUnits } from '@/hooks/useUnits';
 
@@ -71,10 +75,10 @@ export function TrendCard({ reps, selectedMetric, onSelectMetric }: TrendCardPro
       points: listPoints(reps, (rep) => rep[metric]),
     },
     {
-      name: 'Load',
+      name: reps.some((rep) => rep.mode === 'assisted') ? 'Load, assistance below zero' : 'Load',
       unit: units.load,
       color: 'secondaryText',
-      points: listPoints(reps, getTotalLoad),
+      points: listPoints(reps, getSignedLoad),
     },
   ];
   return (
