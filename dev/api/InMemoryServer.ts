@@ -1,4 +1,4 @@
-import type { ApiChange, ApiSchemas, Coach, PushResponse } from '@/api/apiTypes';
+import type { ApiChange, Coach, PushResponse } from '@/api/apiTypes';
 import { toTimestamp } from '@/domain/dates';
 import type { Clock } from '@/interfaces/Clock';
 import type { Socket, SocketListener } from '@/interfaces/Network';

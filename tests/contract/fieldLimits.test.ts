@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { FIELD_LIMITS, MAX_NAME_LENGTH } from '@/domain/fieldLimits';
 import { createNumberSchema, nameSchema } from '@/domain/fieldSchemas';
 import { MAX_SAMPLE_COUNT } from '@/domain/samples';

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { noop, retry } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ENTITIES } from '@/database/repositories/syncChanges';
 import type { ContractClient } from '@tests/contract/ContractClient';
 import { ManualClock } from '@tests/support/ManualClock';

@@ -7,14 +7,15 @@ import { SERVER_FACTORIES, type TestServer } from '@tests/support/testServers';
 import { RecordLedger } from './RecordLedger';
 import { Scenario } from './Scenario';
 
-const { SYNC_SERVER = 'in-memory', SYNC_FIRST_SEED = 1, SYNC_SEED_COUNT = 10 } = process.env;
-const SEEDS = range(Number(SYNC_SEED_COUNT)).map((index) => Number(SYNC_FIRST_SEED) + index);
+const SERVER_NAME = process.env.SYNC_SERVER ?? 'in-memory';
+const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
+const SEEDS = range(FIRST_SEED, FIRST_SEED + Number(process.env.SYNC_SEED_COUNT ?? 10));
 
 let server: TestServer;
 let clients: ContractClient[];
 
 beforeAll(async () => {
-  server = await SERVER_FACTORIES[SYNC_SERVER]();
+  server = await SERVER_FACTORIES[SERVER_NAME]();
   const createClient = async () => new ContractClient(server, await server.createCoach()).logIn();
   clients = await Promise.all([createClient(), createClient()]);
 });

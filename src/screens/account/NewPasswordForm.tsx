@@ -9,9 +9,9 @@ import { useAppServices } from '@/contexts/AppServicesContext';
 import { useStackNavigation } from '@/screens/routes';
 import { MIN_PASSWORD_LENGTH, newPasswordSchema } from './accountSchemas';
 import { AuthLayout } from './AuthLayout';
-import { usePasswordInputProps } from './inputProps';
+import { NEXT_KEY_PROPS, usePasswordInputProps } from './inputProps';
 import { SubmitButton } from './SubmitButton';
-import { useAccountRequest } from './useAccountRequest';
+import { useSubmission } from './useSubmission';
 
 interface NewPasswordFormProps {
   email: string;
@@ -22,7 +22,7 @@ export function NewPasswordForm({ email, onBack }: NewPasswordFormProps): ReactN
   const { account } = useAppServices();
   const navigation = useStackNavigation();
   const passwordInputProps = usePasswordInputProps();
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(newPasswordSchema),
     defaultValues: { code: '', password: '' },
   });
@@ -34,8 +34,7 @@ export function NewPasswordForm({ email, onBack }: NewPasswordFormProps): ReactN
     await account.signIn({ email, password: values.password }).catch(() => navigation.goBack());
   }
 
-  const { sendRequest, errorMessage } = useAccountRequest(savePassword);
-  const submitForm = (): void => void handleSubmit(sendRequest)();
+  const submission = useSubmission(form, savePassword);
 
   return (
     <AuthLayout
@@ -43,31 +42,24 @@ export function NewPasswordForm({ email, onBack }: NewPasswordFormProps): ReactN
       subtitle={`If ${email} has an account, we’ve sent it a 6-digit code.`}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="code"
         label="Code"
         inputMode="numeric"
         autoComplete="one-time-code"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        {...NEXT_KEY_PROPS}
+        onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
         {...passwordInputProps}
-        control={control}
+        control={form.control}
         name="password"
         label="New password"
         hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
         autoComplete="new-password"
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
-      <SubmitButton
-        label="Save and sign in"
-        errorMessage={errorMessage}
-        isBusy={formState.isSubmitting}
-        onPress={submitForm}
-      />
+      <SubmitButton label="Save and sign in" submission={submission} />
       <Button label="Get a new code" variant="link" onPress={onBack} />
     </AuthLayout>
   );

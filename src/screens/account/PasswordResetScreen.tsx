@@ -11,7 +11,7 @@ import { AuthLayout } from './AuthLayout';
 import { EMAIL_INPUT_PROPS } from './inputProps';
 import { NewPasswordForm } from './NewPasswordForm';
 import { SubmitButton } from './SubmitButton';
-import { useAccountRequest } from './useAccountRequest';
+import { useSubmission } from './useSubmission';
 
 /** Sets a password with a mailed code, for a forgotten password and for an invitation. */
 export function PasswordResetScreen({
@@ -20,15 +20,14 @@ export function PasswordResetScreen({
 }: ScreenProps<'PasswordReset'>): ReactNode {
   const { account } = useAppServices();
   const [codeRecipient, setCodeRecipient] = useState<string | null>(null);
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(codeRequestSchema),
     defaultValues: route.params,
   });
-  const { sendRequest, errorMessage } = useAccountRequest(async ({ email }: { email: string }) => {
+  const submission = useSubmission(form, async ({ email }) => {
     await account.requestPasswordReset(email);
     setCodeRecipient(email);
   });
-  const submitForm = (): void => void handleSubmit(sendRequest)();
 
   if (codeRecipient !== null) {
     return <NewPasswordForm email={codeRecipient} onBack={() => setCodeRecipient(null)} />;
@@ -40,23 +39,18 @@ export function PasswordResetScreen({
     >
       <FormTextField
         {...EMAIL_INPUT_PROPS}
-        control={control}
+        control={form.control}
         name="email"
         label="Email"
         enterKeyHint="send"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
-      <SubmitButton
-        label="Send code"
-        errorMessage={errorMessage}
-        isBusy={formState.isSubmitting}
-        onPress={submitForm}
-      />
+      <SubmitButton label="Send code" submission={submission} />
       <Column>
         <Button
           label="I already have a code"
           variant="link"
-          onPress={() => void handleSubmit(({ email }) => setCodeRecipient(email))()}
+          onPress={() => void form.handleSubmit(({ email }) => setCodeRecipient(email))()}
         />
         <Button label="Back to sign in" variant="link" onPress={() => navigation.goBack()} />
       </Column>

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import type { z } from 'zod';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -12,9 +11,9 @@ import { useObservable } from '@/hooks/useObservable';
 import type { ScreenProps } from '@/screens/routes';
 import { signInSchema } from './accountSchemas';
 import { AuthLayout } from './AuthLayout';
-import { EMAIL_INPUT_PROPS, usePasswordInputProps } from './inputProps';
+import { EMAIL_INPUT_PROPS, NEXT_KEY_PROPS, usePasswordInputProps } from './inputProps';
 import { SubmitButton } from './SubmitButton';
-import { useAccountRequest } from './useAccountRequest';
+import { useSubmission } from './useSubmission';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { account } = useAppServices();
@@ -23,14 +22,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     (state) => state.status === 'signedOut' && state.reason === 'tokenRejected',
   );
   const passwordInputProps = usePasswordInputProps();
-  const { control, formState, getValues, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
-  const { sendRequest, errorMessage } = useAccountRequest((values: z.infer<typeof signInSchema>) =>
-    account.signIn(values),
-  );
-  const submitForm = (): void => void handleSubmit(sendRequest)();
+  const submission = useSubmission(form, (values) => account.signIn(values));
 
   return (
     <AuthLayout title="Sign in" subtitle="Your athletes, loads and results.">
@@ -42,34 +38,27 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       )}
       <FormTextField
         {...EMAIL_INPUT_PROPS}
-        control={control}
+        control={form.control}
         name="email"
         label="Email"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        {...NEXT_KEY_PROPS}
+        onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
         {...passwordInputProps}
-        control={control}
+        control={form.control}
         name="password"
         label="Password"
         autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
       <Button
         label="Forgot password?"
         variant="link"
-        onPress={() => navigation.navigate('PasswordReset', { email: getValues('email') })}
+        onPress={() => navigation.navigate('PasswordReset', { email: form.getValues('email') })}
         style={styles.resetLink}
       />
-      <SubmitButton
-        label="Sign in"
-        errorMessage={errorMessage}
-        isBusy={formState.isSubmitting}
-        onPress={submitForm}
-      />
+      <SubmitButton label="Sign in" submission={submission} />
     </AuthLayout>
   );
 }

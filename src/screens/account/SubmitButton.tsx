@@ -1,17 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
-import { Button, type ButtonProps } from '@/components/Button';
+import { Button } from '@/components/Button';
+import type { Submission } from './useSubmission';
+
+interface SubmitButtonProps {
+  label: string;
+  submission: Submission;
+}
 
 /** An account form's main button, below the reason why its latest request failed. */
-export function SubmitButton({
-  errorMessage,
-  ...buttonProps
-}: ButtonProps & { errorMessage: string | null }): ReactNode {
+export function SubmitButton({ label, submission }: SubmitButtonProps): ReactNode {
+  const { errorMessage, isSubmitting, submitForm } = submission;
   return (
     <>
       {errorMessage !== null && <Banner tone="danger" title={errorMessage} />}
-      <Button style={styles.button} {...buttonProps} />
+      <Button label={label} isBusy={isSubmitting} onPress={submitForm} style={styles.button} />
     </>
   );
 }

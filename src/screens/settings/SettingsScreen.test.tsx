@@ -92,6 +92,14 @@ describe('a deletion request', () => {
     expect(await screen.findByText('Add your first athlete')).toBeVisible();
   });
 
+  it('erases the cached copy of an export', async () => {
+    const { files } = await openSettings();
+    await pressButton(/Export all results/);
+    await requestDeletion();
+    await pressButton('Erase and sign out');
+    expect(files.sharedFiles).toEqual([]);
+  });
+
   it('does not upload a kept local copy at the next sign-in', async () => {
     const { server } = await openSettings();
     await requestDeletion();

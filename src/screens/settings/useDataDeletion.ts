@@ -5,12 +5,14 @@ import { useAppServices } from '@/contexts/AppServicesContext';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
 import { describeLocalData } from '@/screens/sync/describeLocalData';
 import { describeError } from '@/screens/sync/failureText';
+import { useEraseLocalData } from '@/screens/sync/useEraseLocalData';
 
 /** Returns an action that deletes the cloud data, then offers to erase the device, then signs out. */
 export function useDataDeletion(): { run: () => void; isRunning: boolean } {
   const { account } = useAppServices();
   const { repositories, subscription, sync } = useCoachServices();
   const requestConfirmation = useConfirmation();
+  const eraseLocalData = useEraseLocalData();
 
   async function deleteCloudData(): Promise<boolean> {
     // A deletion request without a response may still have been carried out. Only the failure of
@@ -44,7 +46,7 @@ export function useDataDeletion(): { run: () => void; isRunning: boolean } {
       cancelLabel: 'Keep it and sign out',
       isDestructive: true,
     });
-    if (shouldErase) await sync.eraseLocalData();
+    if (shouldErase) await eraseLocalData();
     await account.signOut();
     showToast(shouldErase ? 'Your data was deleted' : 'Your cloud data was deleted');
   });

@@ -3,11 +3,13 @@ import { useConfirmation } from '@/components/overlays/OverlayContext';
 import { useAction } from '@/components/useAction';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
 import { describeLocalData } from './describeLocalData';
+import { useEraseLocalData } from './useEraseLocalData';
 
 /** Returns the two ways to resume a backup that a deletion request has paused. */
 export function useDataEpochActions(): ButtonProps[] {
   const { repositories, sync } = useCoachServices();
   const requestConfirmation = useConfirmation();
+  const eraseLocalData = useEraseLocalData();
 
   const erase = useAction('Couldn’t erase this device’s copy', async () => {
     const isConfirmed = await requestConfirmation({
@@ -16,7 +18,7 @@ export function useDataEpochActions(): ButtonProps[] {
       confirmLabel: 'Erase',
       isDestructive: true,
     });
-    if (isConfirmed) await sync.eraseLocalData();
+    if (isConfirmed) await eraseLocalData();
   });
 
   const backUp = useAction('Couldn’t start the backup', async () => {

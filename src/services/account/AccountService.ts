@@ -58,7 +58,10 @@ export class AccountService {
   async restoreAccount(): Promise<void> {
     // Android cannot decrypt a token that came from another device's backup. Signing in fixes it.
     const [, credentials] = await attemptAsync(() => this.readCredentials());
-    if (credentials === null) return this.setSignedOut('noAccount');
+    if (credentials === null) {
+      this.setSignedOut('noAccount');
+      return;
+    }
     this.credentials = credentials;
     this.store.setValue({ status: 'signedIn', coach: credentials.coach, isNewSignIn: false });
     this.refreshTokenInBackground();
