@@ -133,7 +133,7 @@ export const reps = sqliteTable(
   ],
 );
 
-/** Samples are 95% of the file. In their own table, they never slow a query over `reps`. */
+/** Samples are most of the file. In their own table, they never slow a query over `reps`. */
 export const repSamples = sqliteTable('rep_samples', {
   /** The id of the rep. */
   id: text('id').primaryKey(),

@@ -19,7 +19,7 @@ export interface ExerciseTarget {
 /** The value of a target that decides the load. */
 export type TargetMethod = 'speed' | 'load' | 'decrement';
 
-export type TargetFormValues = Record<keyof TargetValues, string> & { method: TargetMethod };
+type TargetFormValues = Record<keyof TargetValues, string> & { method: TargetMethod };
 
 export const CLEARED_TARGET: TargetValues = {
   targetSpeedMs: null,

@@ -79,7 +79,7 @@ async function cascadeAthleteDeletion(
   }
 }
 
-/** Replaces records with tombstones, without queueing them. Athletes take their children along. */
+/** Replaces records with tombstones, without queueing them. An athlete's delete cascades. */
 export async function deleteRecords(transaction: Transaction, deletion: Deletion): Promise<void> {
   const { entity, deletedAt } = deletion;
   for (const ids of chunk(deletion.ids, ROWS_PER_INSERT)) {

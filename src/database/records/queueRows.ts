@@ -5,7 +5,7 @@ import type { Transaction } from '@/database/Database';
 import { type Entity, syncQueue } from '@/database/schema';
 import { ROWS_PER_INSERT } from './recordRows';
 
-export type QueuedWrite = Pick<typeof syncQueue.$inferInsert, 'entity' | 'op' | 'isReassignment'>;
+type QueuedWrite = Pick<typeof syncQueue.$inferInsert, 'entity' | 'op' | 'isReassignment'>;
 
 export function isQueueRowOf(entity: Entity, ids: string[]): SQL | undefined {
   return and(eq(syncQueue.entity, entity), isOneOf(syncQueue.entityId, ids));

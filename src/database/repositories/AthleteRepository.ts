@@ -9,14 +9,14 @@ import { NEWEST_PROFILE_FIRST } from './ProfileRepository';
 import { Repository } from './Repository';
 import { sortByName } from './sortByName';
 
-export type AthleteFields = Omit<RecordFields<Athlete>, 'createdAt'>;
+type AthleteFields = Omit<RecordFields<Athlete>, 'createdAt'>;
 
 export interface AthleteListItem extends Athlete {
   /** The `v0` of the athlete's latest profile. */
   latestV0: number | null;
 }
 
-export interface ImportedAthlete extends Omit<AthleteFields, 'groupIds' | 'tagIds'> {
+interface ImportedAthlete extends Omit<AthleteFields, 'groupIds' | 'tagIds'> {
   groupNames: string[];
   tagLabels: string[];
 }

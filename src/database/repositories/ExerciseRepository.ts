@@ -1,6 +1,10 @@
+import { eq } from 'drizzle-orm';
+import { readRecords } from '@/database/records/recordRows';
 import type { NewRecord, RecordChanges } from '@/database/records/RecordWriter';
-import { exercises } from '@/database/schema';
+import { exercises, targets } from '@/database/schema';
+import { CLEARED_TARGET } from '@/domain/athleteTargets';
 import type { Exercise } from '@/domain/entities';
+import { isLoadReversed } from '@/domain/load';
 import { Repository } from './Repository';
 import { sortByName } from './sortByName';
 
@@ -17,8 +21,17 @@ export class ExerciseRepository extends Repository {
     return this.runWrite((writer) => writer.saveRecords('exercise', newExercises));
   }
 
+  /** A change between resisting and assisting clears the targets, whose loads would reverse. */
   updateExercise(id: string, changes: RecordChanges<Exercise>): Promise<Exercise> {
-    return this.runWrite((writer) => writer.updateRecord('exercise', id, changes));
+    return this.runWrite(async (writer, reader) => {
+      const [exercise] = await readRecords(reader, 'exercise', [id]);
+      if (exercise && isLoadReversed(exercise.mode, changes.mode ?? exercise.mode)) {
+        const storedTargets = await reader.select().from(targets).where(eq(targets.exerciseId, id));
+        const clearedTargets = storedTargets.map((target) => ({ ...target, ...CLEARED_TARGET }));
+        await writer.saveRecords('target', clearedTargets);
+      }
+      return writer.updateRecord('exercise', id, changes);
+    });
   }
 
   /** The exercise's reps remain, under the name that they were recorded with. */

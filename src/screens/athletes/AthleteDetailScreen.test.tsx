@@ -113,6 +113,25 @@ describe('the targets editor', () => {
     );
   });
 
+  it('keeps typed text when the window changes size class', async () => {
+    await openTargetForm();
+    await fillField('Target speed', '7.7');
+    await applyChange(() => setWindowSize('tablet'));
+    expect(screen.getByLabelText('Target speed')).toHaveDisplayValue('7.7');
+  });
+
+  it('does not round an unedited load through pounds', async () => {
+    const { targets } = app.repositories;
+    await applyChange(() => app.services.preferences.updatePreferences({ massUnit: 'lb' }));
+    await applyChange(() => targets.saveTarget(buildTarget({ ...PAIR, targetLoadKg: 12 })));
+    await openTargetForm();
+    await fillField('Target speed', '7.7');
+    await pressButton('Save');
+    expect(await targets.listTargets([AMARA.id])).toMatchObject([
+      { targetLoadKg: 12, targetSpeedMs: 7.7 },
+    ]);
+  });
+
   it('returns to the exercise’s preset when the target is deleted', async () => {
     await applyChange(() =>
       app.repositories.targets.saveTarget(buildTarget({ ...PAIR, targetLoadKg: 20 })),

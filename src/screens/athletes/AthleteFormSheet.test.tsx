@@ -126,6 +126,12 @@ describe('deleting', () => {
     expect(await app.repositories.reps.countReps({})).toBe(3);
   });
 
+  it('deletes cached exports and rosters', async () => {
+    const deleteCachedFiles = jest.spyOn(app.files, 'deleteCachedFiles');
+    await pressButton('Delete athlete');
+    expect(deleteCachedFiles).toHaveBeenCalled();
+  });
+
   it('returns to the list on a phone', async () => {
     await pressButton('Delete athlete');
     expect(await screen.findByText('Add your first athlete')).toBeVisible();

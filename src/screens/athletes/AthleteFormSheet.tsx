@@ -43,7 +43,7 @@ export function AthleteFormSheet({
   onDeleted,
   onClose,
 }: AthleteFormSheetProps): ReactNode {
-  const { clock } = useAppServices();
+  const { clock, files } = useAppServices();
   const { athletes, reps } = useCoachServices().repositories;
   const units = useUnits();
   const collectionsQuery = useCollections();
@@ -94,6 +94,8 @@ export function AthleteFormSheet({
     });
     if (!isConfirmed) return;
     await athletes.deleteAthlete(id);
+    // The last export or imported roster can hold this athlete's data.
+    files.deleteCachedFiles();
     onClose();
     onDeleted?.();
     showToast('Athlete deleted');

@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,10 +10,11 @@ import { ScrollContent } from '@/components/ScrollContent';
 import type { ExerciseTarget } from '@/domain/athleteTargets';
 import { type ScreenProps, useStackNavigation } from '@/screens/routes';
 import { DeletedAthleteState } from './DeletedAthleteState';
-import { TargetList } from './targets/TargetList';
+import { TargetFormSheet } from './targets/TargetFormSheet';
+import { TargetList, type TargetListProps } from './targets/TargetList';
 import { useExerciseTargets } from './targets/useExerciseTargets';
 
-function TargetCards({ exerciseTargets }: { exerciseTargets: ExerciseTarget[] }): ReactNode {
+function TargetCards({ exerciseTargets, onSelect }: TargetListProps): ReactNode {
   const navigation = useStackNavigation();
   if (exerciseTargets.length === 0) {
     return (
@@ -34,7 +35,7 @@ function TargetCards({ exerciseTargets }: { exerciseTargets: ExerciseTarget[] })
     <ScrollContent isNarrow>
       {withTarget.length > 0 && (
         <Card title="Own targets" subtitle="Sessions use these instead of the exercise’s preset.">
-          <TargetList exerciseTargets={withTarget} />
+          <TargetList exerciseTargets={withTarget} onSelect={onSelect} />
         </Card>
       )}
       {withoutTarget.length > 0 && (
@@ -42,7 +43,7 @@ function TargetCards({ exerciseTargets }: { exerciseTargets: ExerciseTarget[] })
           title="Exercise presets"
           subtitle="Choose an exercise to set a speed, load or decrement."
         >
-          <TargetList exerciseTargets={withoutTarget} />
+          <TargetList exerciseTargets={withoutTarget} onSelect={onSelect} />
         </Card>
       )}
     </ScrollContent>
@@ -51,14 +52,22 @@ function TargetCards({ exerciseTargets }: { exerciseTargets: ExerciseTarget[] })
 
 export function TargetsScreen({ route }: ScreenProps<'Targets'>): ReactNode {
   const query = useExerciseTargets(route.params.athleteId);
+  const [editedTarget, setEditedTarget] = useState<ExerciseTarget | null>(null);
   return (
     <Screen>
       <ScreenHeader title="Targets" subtitle={query.data?.athlete.name} />
       <QueryView query={query}>
         {(data) =>
-          data ? <TargetCards exerciseTargets={data.exerciseTargets} /> : <DeletedAthleteState />
+          data ? (
+            <TargetCards exerciseTargets={data.exerciseTargets} onSelect={setEditedTarget} />
+          ) : (
+            <DeletedAthleteState />
+          )
         }
       </QueryView>
+      {editedTarget && (
+        <TargetFormSheet exerciseTarget={editedTarget} onClose={() => setEditedTarget(null)} />
+      )}
     </Screen>
   );
 }

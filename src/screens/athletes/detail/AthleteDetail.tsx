@@ -6,6 +6,7 @@ import { ScrollContent } from '@/components/ScrollContent';
 import type { Athlete } from '@/domain/entities';
 import { ResponsiveColumns } from '@/screens/athletes/ResponsiveColumns';
 import { TargetList } from '@/screens/athletes/targets/TargetList';
+import { useStackNavigation } from '@/screens/routes';
 import { AthleteSummaryCard } from './AthleteSummaryCard';
 import { BestsCard } from './BestsCard';
 import { ProfileBanner } from './ProfileBanner';
@@ -24,6 +25,7 @@ interface AthleteDetailProps {
 }
 
 export function AthleteDetail({ athleteId, fallback, onEdit }: AthleteDetailProps): ReactNode {
+  const navigation = useStackNavigation();
   const overviewQuery = useAthleteOverview(athleteId);
 
   function renderOverview(overview: AthleteOverview | null): ReactNode {
@@ -41,7 +43,10 @@ export function AthleteDetail({ athleteId, fallback, onEdit }: AthleteDetailProp
           <Column gap="md">
             {exerciseTargets.length > 0 && (
               <Card title="Targets">
-                <TargetList exerciseTargets={exerciseTargets} />
+                <TargetList
+                  exerciseTargets={exerciseTargets}
+                  onSelect={() => navigation.navigate('Targets', { athleteId: athlete.id })}
+                />
               </Card>
             )}
             {hasResults && <ShareCard athleteId={athlete.id} />}

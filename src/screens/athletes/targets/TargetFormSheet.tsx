@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { pick } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { Field } from '@/components/forms/Field';
@@ -44,6 +45,10 @@ export function TargetFormSheet({ exerciseTarget, onClose }: TargetFormSheetProp
     defaultValues: createTargetFormValues(target ?? CLEARED_TARGET, exercise, units),
   });
   const { value: method, onChange: setMethod } = useController({ control, name: 'method' }).field;
+  const { isDirty, dirtyFields } = formState;
+  // Parsing an unedited field would round its value through the display unit.
+  const uneditedNames = TARGET_METHOD_FIELDS[method].filter((name) => !dirtyFields[name]);
+  const uneditedValues = pick(target ?? CLEARED_TARGET, uneditedNames);
   const typedTarget = schema.safeParse(useWatch({ control })).data;
 
   const fieldProps = {
@@ -86,8 +91,8 @@ export function TargetFormSheet({ exerciseTarget, onClose }: TargetFormSheetProp
     <FormSheet
       title={exercise.name}
       subtitle={`Target for ${athlete.name}`}
-      isDirty={formState.isDirty}
-      onSave={handleSubmit(saveTarget)}
+      isDirty={isDirty}
+      onSave={handleSubmit((values) => saveTarget({ ...values, ...uneditedValues }))}
       onDelete={target ? () => clearTarget(target) : undefined}
       onClose={onClose}
     >
@@ -112,7 +117,9 @@ export function TargetFormSheet({ exerciseTarget, onClose }: TargetFormSheetProp
         />
       ))}
       <ResultingLoad
-        exerciseTarget={typedTarget ? { ...exerciseTarget, target: typedTarget } : null}
+        exerciseTarget={
+          typedTarget ? { ...exerciseTarget, target: { ...typedTarget, ...uneditedValues } } : null
+        }
       />
     </FormSheet>
   );
