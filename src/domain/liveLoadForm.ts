@@ -39,6 +39,7 @@ function getGainUnit(units: Units): NumberFieldRules['unit'] {
 export function listLoadFields(settings: LoadSettings, units: Units): LoadField[] {
   const { mode, loadRange, variableCurve, machines } = settings;
   const limits = intersectLimits(compact(machines.map((machine) => machine.limits)));
+  const speedCap = limits && { max: limits.maxSpeedMs };
   return compact<LoadField | false>([
     {
       name: 'loadKg',
@@ -56,7 +57,7 @@ export function listLoadFields(settings: LoadSettings, units: Units): LoadField[
       hint: 'The line never moves faster than this.',
       value: settings.speedLimitMs,
       unit: units.speed,
-      range: { ...FIELD_LIMITS.maxSpeedMs, ...(limits && { max: limits.maxSpeedMs }) },
+      range: { ...FIELD_LIMITS.maxSpeedMs, ...speedCap },
     },
     mode === 'variable' && {
       name: 'thresholdSpeedMs',
@@ -64,7 +65,7 @@ export function listLoadFields(settings: LoadSettings, units: Units): LoadField[
       hint: 'The speed at which the load above applies.',
       value: variableCurve?.thresholdSpeedMs ?? null,
       unit: units.speed,
-      range: FIELD_LIMITS.thresholdSpeedMs,
+      range: { ...FIELD_LIMITS.thresholdSpeedMs, ...speedCap },
     },
     mode === 'variable' && {
       name: 'gainKgPerMps',

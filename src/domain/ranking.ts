@@ -1,5 +1,6 @@
 import { maxBy, sortBy, uniqBy } from 'es-toolkit';
 import type { Rep } from './entities';
+import { listValidReps } from './sessionResults';
 
 export const RANKING_METRICS = ['peakSpeed', 'powerPerKg', 'peakForce', 'time', 'change'] as const;
 export type RankingMetric = (typeof RANKING_METRICS)[number];
@@ -35,15 +36,12 @@ export interface RepAssessment {
 }
 
 /** Returns the valid reps, oldest first, so that a tie goes to the rep that set the value. */
-function listValidReps(reps: readonly Rep[]): Rep[] {
-  return sortBy(
-    reps.filter((rep) => rep.status === 'valid'),
-    ['recordedAt'],
-  );
+function sortValidReps(reps: readonly Rep[]): Rep[] {
+  return sortBy(listValidReps(reps), ['recordedAt']);
 }
 
 function findFastestRep(reps: readonly Rep[]): Rep | undefined {
-  return maxBy(listValidReps(reps), (rep) => rep.peakSpeedMs);
+  return maxBy(sortValidReps(reps), (rep) => rep.peakSpeedMs);
 }
 
 export function findAthleteBest(reps: readonly Rep[], athleteId: string): Rep | undefined {
@@ -80,7 +78,7 @@ function calculateScore(value: number, metric: RankingMetric): number {
 export function rankAthletes(history: RepHistory, metric: RankingMetric): RankingEntry[] {
   const { sessionReps, priorBests } = history;
   const priorBestByAthleteId = new Map(priorBests?.map((rep) => [rep.athleteId, rep]));
-  const results = listValidReps(sessionReps).flatMap((rep) => {
+  const results = sortValidReps(sessionReps).flatMap((rep) => {
     const value = getMetricValue(rep, metric, priorBestByAthleteId.get(rep.athleteId));
     return value === null ? [] : { rep, value, score: calculateScore(value, metric) };
   });

@@ -1,7 +1,12 @@
 import { range } from 'es-toolkit';
 import { buildAthlete } from '@tests/support/factories';
 import type { Collection } from './athleteCollections';
-import { findSquadName, listDefaultSquadIds, listMemberIds } from './squadSelection';
+import {
+  findSquadName,
+  listDefaultSquadIds,
+  listMemberIds,
+  toggleCollection,
+} from './squadSelection';
 
 const GROUP: Collection = { kind: 'group', id: 'sprint', name: 'Sprint group' };
 const TAG: Collection = { kind: 'tag', id: 'u18', name: 'U18' };
@@ -21,6 +26,21 @@ test.each([
 
 test('lists a member of two collections once', () => {
   expect(listMemberIds(ATHLETES, [GROUP, TAG])).toEqual(['amara', 'jonas']);
+});
+
+test('the first collection replaces the selection', () => {
+  const squad = { athleteIds: ['mei'], collections: [] };
+  expect(toggleCollection(squad, GROUP, ATHLETES).athleteIds).toEqual(['amara', 'jonas']);
+});
+
+test('a second collection keeps individual changes', () => {
+  const squad = { athleteIds: ['jonas', 'mei'], collections: [GROUP] };
+  expect(toggleCollection(squad, TAG, ATHLETES).athleteIds).toEqual(['jonas', 'mei']);
+});
+
+test('removing a collection deselects only its members', () => {
+  const squad = { athleteIds: ['jonas', 'mei'], collections: [GROUP] };
+  expect(toggleCollection(squad, GROUP, ATHLETES).athleteIds).toEqual(['mei']);
 });
 
 test('names a squad after the collection with exactly its members', () => {

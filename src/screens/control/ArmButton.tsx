@@ -3,7 +3,7 @@ import { Button, type ButtonProps } from '@/components/Button';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import { getFirstName } from '@/domain/text';
 import type { LaneState } from '@/services/training/sessionState';
-import { STATUS_BADGES } from './laneText';
+import { CONTROL_STATUS_BADGES } from './laneText';
 import { useTrainingSession } from './SessionContext';
 
 /** Keeps a tap that was aimed at "Armed" from arming again when the lane has just disarmed. */
@@ -53,7 +53,7 @@ export function ArmButton({ lane, ...buttonProps }: ArmButtonProps): ReactNode {
   }
   const isBusy = status === 'arming' || status === 'stopping';
   const armLabel = athlete ? `Arm for ${getFirstName(athlete.name)}` : 'Arm';
-  const label = isBusy ? STATUS_BADGES[status].label : armLabel;
+  const label = isBusy ? CONTROL_STATUS_BADGES[status].label : armLabel;
   return (
     <Button
       key="arm"

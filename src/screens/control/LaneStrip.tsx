@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -9,19 +10,23 @@ import { Touchable } from '@/components/Touchable';
 import { ValueText } from '@/components/ValueText';
 import { TONES } from '@/constants/colors';
 import { SIZES, SPACING } from '@/constants/layout';
-import { MODE_LABELS } from '@/domain/labels';
 import { getFirstName, joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
 import type { LaneState } from '@/services/training/sessionState';
 import { ArmButton } from './ArmButton';
-import { type BadgeContent, formatLaneName, STATUS_BADGES } from './laneText';
+import {
+  type BadgeContent,
+  formatLaneConditions,
+  formatLaneName,
+  CONTROL_STATUS_BADGES,
+} from './laneText';
 import { useSessionState, useTrainingSession } from './SessionContext';
 
 /** A strip has no banners, so its status also stands for what they would say. */
 function describeStatus({ status, problem, fault }: LaneState): BadgeContent {
   if (status === 'reconnecting') return { label: 'Reconnecting…', tone: 'warning' };
   if (status === 'idle' && (problem ?? fault)) return { label: 'Tap to check', tone: 'warning' };
-  return STATUS_BADGES[status];
+  return CONTROL_STATUS_BADGES[status];
 }
 
 export function LaneStrip({ lane }: { lane: LaneState }): ReactNode {
@@ -36,15 +41,12 @@ export function LaneStrip({ lane }: { lane: LaneState }): ReactNode {
   const status = describeStatus(lane);
   const laneName = formatLaneName(lane);
   const athleteName = lane.athlete?.name ?? 'No athlete';
-  const planText = joinDetails([
-    lane.loadKg !== null && units.load.formatValue(lane.loadKg),
-    MODE_LABELS[lane.mode],
-    lane.exercise?.id !== focusedExerciseId && lane.exercise?.name,
-  ]);
+  const exerciseName = lane.exercise?.id === focusedExerciseId ? null : lane.exercise?.name;
+  const details = compact([exerciseName, formatLaneConditions(lane, units)]);
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={`Switch to ${laneName}, ${status.label}, ${athleteName}, ${planText}`}
+        aria-label={[`Switch to ${laneName}`, status.label, athleteName, ...details].join(', ')}
         onPress={() => session.focusLane(lane.id)}
         style={styles.summary}
       >
@@ -58,16 +60,18 @@ export function LaneStrip({ lane }: { lane: LaneState }): ReactNode {
               numberOfLines={1}
             >
               {joinDetails([
-                isCompact ? (lane.machines[0]?.label ?? laneName) : laneName,
+                isCompact ? (lane.machines[0]?.name ?? laneName) : laneName,
                 status.label,
               ])}
             </AppText>
             <AppText variant="label" numberOfLines={1}>
               {athleteName}
             </AppText>
-            <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-              {planText}
-            </AppText>
+            {details.map((text) => (
+              <AppText key={text} variant="caption" color="secondaryText" numberOfLines={1}>
+                {text}
+              </AppText>
+            ))}
           </Column>
           {rep && repAthlete && (
             <Column align="flex-end" style={styles.result}>

@@ -44,7 +44,8 @@ export function LoadSheet({ onClose }: { onClose: () => void }): ReactNode {
     ({ loadKg, speedLimitMs, gainKgPerMps, thresholdSpeedMs }) => {
       if (loadKg !== null && dirtyFields.loadKg) applyLoad(loadKg);
       if (speedLimitMs !== null && dirtyFields.speedLimitMs) controls.setSpeedLimit(speedLimitMs);
-      if (gainKgPerMps !== null && thresholdSpeedMs !== null) {
+      const isCurveDirty = [dirtyFields.gainKgPerMps, dirtyFields.thresholdSpeedMs].includes(true);
+      if (gainKgPerMps !== null && thresholdSpeedMs !== null && isCurveDirty) {
         controls.setVariableCurve({ gainKgPerMps, thresholdSpeedMs });
       }
       onClose();

@@ -18,12 +18,18 @@ export function selectAdjacentId({ ids, selectedId, onSelect }: Choice, offset: 
   if (adjacentId !== undefined) onSelect(adjacentId);
 }
 
-interface SwipeSwitchProps extends Choice, Pick<ViewProps, 'style' | 'children'> {
+interface SwipeSwitchProps extends Choice, Pick<ViewProps, 'style' | 'onLayout' | 'children'> {
   testID: string;
 }
 
 /** Selects the next of `ids` on a swipe to the left, and the previous on a swipe to the right. */
-export function SwipeSwitch({ testID, style, children, ...choice }: SwipeSwitchProps): ReactNode {
+export function SwipeSwitch({
+  testID,
+  style,
+  onLayout,
+  children,
+  ...choice
+}: SwipeSwitchProps): ReactNode {
   const swipe = Gesture.Pan()
     .withTestId(testID)
     .runOnJS(true)
@@ -35,7 +41,7 @@ export function SwipeSwitch({ testID, style, children, ...choice }: SwipeSwitchP
     });
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View collapsable={false} style={style}>
+      <View collapsable={false} style={style} onLayout={onLayout}>
         {children}
       </View>
     </GestureDetector>

@@ -1,7 +1,9 @@
 import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/constants/colors';
 import type { ControlStatus } from '@/domain/controlStatus';
+import { formatRepConditions } from '@/domain/historyText';
 import { formatMachineName } from '@/domain/machine';
+import type { Units } from '@/domain/units';
 import type { LaneState } from '@/services/training/sessionState';
 
 export interface BadgeContent {
@@ -10,7 +12,7 @@ export interface BadgeContent {
   icon?: IconName;
 }
 
-export const STATUS_BADGES: Record<ControlStatus, BadgeContent> = {
+export const CONTROL_STATUS_BADGES: Record<ControlStatus, BadgeContent> = {
   disconnected: { label: 'Not connected', tone: 'warning', icon: 'bluetooth' },
   connecting: { label: 'Connecting…', tone: 'neutral', icon: 'bluetooth' },
   idle: { label: 'Not armed', tone: 'neutral' },
@@ -25,4 +27,14 @@ export const STATUS_BADGES: Record<ControlStatus, BadgeContent> = {
 export function formatLaneName({ machines }: Pick<LaneState, 'machines'>): string {
   if (machines.length > 1) return `Synchro ${machines.map(({ label }) => label).join(' + ')}`;
   return machines[0] ? formatMachineName(machines[0]) : 'No machine';
+}
+
+/** Returns the mode, load and side of the lane's next or current rep; null without a load. */
+export function formatLaneConditions(lane: LaneState, units: Units): string | null {
+  const { mode, loadKg, bodySide, machines } = lane;
+  if (loadKg === null) return null;
+  return formatRepConditions(
+    { mode, loadKg, bodySide, machineIds: machines.map(({ id }) => id) },
+    units,
+  );
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import type { BannerProps } from '@/components/Banner';
+import { useCoachServices } from '@/contexts/CoachServicesContext';
 import type { ArmProblem } from '@/domain/armProblem';
 import type { Athlete, Exercise } from '@/domain/entities';
 import { AthleteFormSheet } from '@/screens/athletes/AthleteFormSheet';
@@ -24,29 +25,39 @@ interface ProblemFixes {
 
 /** Offers the fixes that edit a record or connect a machine, before or during a session. */
 export function useProblemFixes(): ProblemFixes {
+  const { machines } = useCoachServices();
   const navigation = useStackNavigation();
   const { openProfileBuilder } = useOpenTraining();
   const [fixSheet, setFixSheet] = useState<ReactNode>(null);
   const onClose = (): void => setFixSheet(null);
-  const offerSheet = (label: string, sheet: ReactNode): Fixes => [
+  const createSheetFixes = (label: string, sheet: ReactNode): Fixes => [
     { label, onPress: () => setFixSheet(sheet) },
   ];
+
+  function createScreenFixes(label: string, openScreen: () => void): Fixes {
+    function onPress(): void {
+      // Another lane may be armed, and the next screen covers Stop.
+      machines.stopAllMachines();
+      openScreen();
+    }
+    return [{ label, onPress }];
+  }
 
   function listAthleteFixes(type: ArmProblem['type'], athlete: Athlete): Fixes {
     const athleteId = athlete.id;
     switch (type) {
       case 'missingBodyMass':
-        return offerSheet(
+        return createSheetFixes(
           'Add body mass',
           <AthleteFormSheet isBodyMassRequest athlete={athlete} onClose={onClose} />,
         );
       case 'missingProfile':
       case 'unusableProfile':
-        return [{ label: 'Build profile', onPress: () => openProfileBuilder([athleteId]) }];
+        return createScreenFixes('Build profile', () => openProfileBuilder([athleteId]));
       case 'targetSpeedTooHigh':
-        return [
-          { label: 'Edit target', onPress: () => navigation.navigate('Targets', { athleteId }) },
-        ];
+        return createScreenFixes('Edit target', () =>
+          navigation.navigate('Targets', { athleteId }),
+        );
       default:
         return [];
     }
@@ -57,11 +68,11 @@ export function useProblemFixes(): ProblemFixes {
       case 'missingMachine':
       case 'wrongMachineType':
       case 'missingSynchroMachine':
-        return offerSheet('Find machines', <MachineSheet onClose={onClose} />);
+        return createSheetFixes('Find machines', <MachineSheet onClose={onClose} />);
       case 'missingDistance':
       case 'invalidExercise':
         if (!exercise) return [];
-        return offerSheet(
+        return createSheetFixes(
           'Edit exercise',
           <ExerciseFormSheet exercise={exercise} onClose={onClose} />,
         );

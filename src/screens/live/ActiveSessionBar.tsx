@@ -9,6 +9,7 @@ import { formatCount, joinDetails } from '@/domain/text';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useObservable } from '@/hooks/useObservable';
 import { UnconfirmedStopBanner } from '@/screens/control/UnconfirmedStopBanner';
+import { useResumeSession } from '@/screens/history/session/useResumeSession';
 import { useStackNavigation } from '@/screens/routes';
 import type { TrainingSession } from '@/services/training/TrainingSession';
 import { countValidReps } from './selectors';
@@ -30,13 +31,9 @@ function MinimizedSessionBanner({ session }: { session: TrainingSession }): Reac
 
 function ResumableSessionBanner({ session }: { session: Session }): ReactNode {
   const { training } = useCoachServices();
-  const navigation = useStackNavigation();
   const requestConfirmation = useConfirmation();
   const startText = formatDayAndTime(session.startedAt, useCurrentTime());
-  const resumeSession = useAction('Couldn’t resume the session', async () => {
-    await training.resumeSession();
-    navigation.navigate('LiveSession');
-  });
+  const resumeSession = useResumeSession(session);
   const abandonSession = useAction('Couldn’t abandon the session', async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Abandon this session?',
@@ -45,6 +42,7 @@ function ResumableSessionBanner({ session }: { session: Session }): ReactNode {
     });
     if (isConfirmed) await training.abandonSession();
   });
+  if (!resumeSession) return null;
   return (
     <Banner
       icon="stopwatch"
@@ -52,7 +50,7 @@ function ResumableSessionBanner({ session }: { session: Session }): ReactNode {
       message={joinDetails([getSessionTitle(session), startText])}
       actions={[
         { label: 'Abandon', onPress: abandonSession.run },
-        { label: 'Resume', onPress: resumeSession.run },
+        { label: 'Resume', onPress: resumeSession },
       ]}
     />
   );

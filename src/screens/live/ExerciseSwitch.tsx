@@ -1,26 +1,42 @@
-import { chunk } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { chunk, sum } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { estimateTextWidth } from '@/components/charts/chartLayout';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { useSizeClass } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
+import { TEXT_VARIANTS } from '@/constants/typography';
+import type { Exercise } from '@/domain/entities';
 import { useSessionState, useTrainingSession } from '@/screens/control/SessionContext';
 import { selectAdjacentId, SwipeSwitch } from '@/screens/control/SwipeSwitch';
 import { isFocusedLaneRecording } from './selectors';
 
+/** A chip's padding and border, and the gap after it. */
+const CHIP_MARGIN_WIDTH = 30;
+const ARROWS_WIDTH = 80;
+
 /** The exercises are paged, because a scrolling row would take the swipe that switches them. */
-const PAGE_SIZES = { compact: 1, medium: 5, expanded: 3 };
+function calculatePageSize(exercises: Exercise[], rowWidth: number): number {
+  const chipWidths = exercises.map(
+    ({ name }) => estimateTextWidth(name, TEXT_VARIANTS.detail.fontSize) + CHIP_MARGIN_WIDTH,
+  );
+  const pageSize =
+    sum(chipWidths) <= rowWidth
+      ? exercises.length
+      : Math.floor((rowWidth - ARROWS_WIDTH) / Math.max(...chipWidths));
+  return Math.max(pageSize, 1);
+}
 
 export function ExerciseSwitch(): ReactNode {
   const { controls } = useTrainingSession();
-  const sizeClass = useSizeClass();
+  const [rowWidth, setRowWidth] = useState(Infinity);
   const exercises = useSessionState((state) => state.exercises);
   const selectedId = useSessionState((state) => state.focusedLane.exercise?.id);
   const isRecording = useSessionState(isFocusedLaneRecording);
-  const isCompact = sizeClass === 'compact';
-  const pages = chunk(exercises, PAGE_SIZES[sizeClass]);
+  const isCompact = useSizeClass() === 'compact';
+  const pages = chunk(exercises, isCompact ? 1 : calculatePageSize(exercises, rowWidth));
   const visibleExercises = pages.find((page) => page.some(({ id }) => id === selectedId)) ?? [];
   const choice = {
     ids: exercises.map(({ id }) => id),
@@ -42,6 +58,7 @@ export function ExerciseSwitch(): ReactNode {
   return (
     <SwipeSwitch
       testID="exercise-swipe"
+      onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
       style={[styles.row, isCompact ? styles.title : styles.chips]}
       {...choice}
     >

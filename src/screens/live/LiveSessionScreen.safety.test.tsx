@@ -195,6 +195,18 @@ describe('load', () => {
     expect(machine.state.getValue().settings).toMatchObject({ mode: 'assisted', maxSpeedMs: 10.5 });
   });
 
+  test("typing a load leaves the exercise's variable curve in force", async () => {
+    const curve = { variableGainKgPerMps: -1, thresholdSpeedMs: 3 };
+    const { app, exercises } = await renderLiveSession({
+      exercises: [{ mode: 'variable', loadingMethod: 'variable', ...curve }],
+    });
+    await typeLoad('12');
+    await applyChange(() =>
+      app.repositories.exercises.updateExercise(exercises[0]!.id, { thresholdSpeedMs: 4 }),
+    );
+    expect(screen.getByText('At 4.00 m/s, -1 kg per m/s')).toBeVisible();
+  });
+
   test('variable mode sends the typed curve', async () => {
     const { machine } = await renderLiveSession();
     await pressControl('radio', 'Variable');

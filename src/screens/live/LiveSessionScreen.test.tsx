@@ -87,7 +87,7 @@ describe('after a rep', () => {
 
   test('the result is spoken once when speech is on', async () => {
     const { app } = await renderLiveSession();
-    await setOption('switch', /^Speak results/);
+    await setOption('switch', /^Spoken results/);
     await recordRep(app, 'Amara', { peakSpeedMs: 7.84 });
     expect(app.device.spokenTexts).toEqual(['Amara, 7.84']);
   });
@@ -97,6 +97,21 @@ describe('after a rep', () => {
     await recordRep(app, 'Amara');
     await advanceTime(65_000);
     expect(screen.getByRole('radio', { name: /^Amara/ })).toHaveTextContent(/1:0[4-6]$/);
+  });
+
+  test("the athlete's card drops the record mark after a slower rep", async () => {
+    const { app } = await renderLiveSession();
+    await recordRep(app, 'Amara', { peakSpeedMs: 8.84 });
+    await recordRep(app, 'Amara', { peakSpeedMs: 7.9 });
+    expect(screen.getByRole('radio', { name: 'Amara Okafor · 7.90 m/s' })).toBeOnTheScreen();
+  });
+
+  test('the ranking shows both machines of a synchro load', async () => {
+    const { app } = await renderLiveSession({ ...TWO_LANES, exercises: [{ synchro: true }] });
+    await pressButton('Arm for Amara');
+    await applyChange(() => app.simulator.getMachine('lane-2').startRun());
+    await completeRun(app);
+    expect(screen.getByRole('listitem')).toHaveTextContent(/2 × 8\.0 kg/);
   });
 
   test('the rep stores the selected side', async () => {
@@ -183,6 +198,12 @@ test('the other lane arms and shows its result in its strip', async () => {
   const strip = within(screen.getByRole('button', { name: /^Switch to B · Lane 2/ }));
   expect(strip.getByText('Last: Jonas')).toBeVisible();
   expect(strip.getByText('8.12 m/s')).toBeVisible();
+});
+
+test('a strip names its exercise when the focused lane has another', async () => {
+  await renderLiveSession({ ...TWO_LANES, ...TWO_EXERCISES });
+  await pressControl('radio', 'Heavy 15 m');
+  expect(screen.getByRole('button', { name: /^Switch to B/ })).toHaveTextContent(/Resisted 30 m/);
 });
 
 describe('lifecycle', () => {

@@ -7,13 +7,12 @@ import { SwitchRow } from '@/components/forms/SwitchRow';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/overlays/Sheet';
 import { RoundIcon } from '@/components/RoundIcon';
-import { useAction } from '@/components/useAction';
-import { useAppServices } from '@/contexts/AppServicesContext';
 import { BODY_SIDE_LABELS } from '@/domain/labels';
 import { getFirstName } from '@/domain/text';
 import { usePreferences } from '@/hooks/usePreferences';
 import { formatLaneName } from '@/screens/control/laneText';
 import { useSessionState, useTrainingSession } from '@/screens/control/SessionContext';
+import { useUpdatePreferences } from '@/screens/settings/useUpdatePreferences';
 
 const SIDE_OPTIONS = [
   { value: 'none', label: 'No side' },
@@ -34,7 +33,7 @@ export function SessionOptionsSheet({
   onEndSession,
   onClose,
 }: SessionOptionsSheetProps): ReactNode {
-  const { preferences } = useAppServices();
+  const updatePreferences = useUpdatePreferences();
   const { speaksResults } = usePreferences();
   const session = useTrainingSession();
   const {
@@ -45,9 +44,6 @@ export function SessionOptionsSheet({
   } = useSessionState((state) => state);
   const nextAthlete = athletes.find(({ id }) => id === lane.nextAthleteId);
   const isRecording = lane.status === 'recording';
-  const saveSpeech = useAction('Couldn’t save this setting', (isEnabled: boolean) =>
-    preferences.updatePreferences({ speaksResults: isEnabled }),
-  );
 
   function skipAthlete(): void {
     session.controls.skipAthlete();
@@ -100,11 +96,11 @@ export function SessionOptionsSheet({
           onChange={(isEnabled) => session.setAutoAdvance(isEnabled)}
         />
         <SwitchRow
-          title="Speak results"
+          title="Spoken results"
           subtitle="Name and peak speed"
           leading={<RoundIcon name="volume-high" />}
           value={speaksResults}
-          onChange={saveSpeech.run}
+          onChange={(isEnabled) => updatePreferences({ speaksResults: isEnabled })}
         />
       </DividedList>
     </Sheet>

@@ -1,7 +1,8 @@
+import { listValidReps } from '@/domain/sessionResults';
 import type { SessionState } from '@/services/training/sessionState';
 
 export function countValidReps({ reps }: SessionState): number {
-  return reps.filter(({ status }) => status === 'valid').length;
+  return listValidReps(reps).length;
 }
 
 export function isFocusedLaneRecording({ focusedLane }: SessionState): boolean {

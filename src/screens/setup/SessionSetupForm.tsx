@@ -8,12 +8,13 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { useSizeClass } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
-import { findSquadName, listDefaultSquadIds } from '@/domain/squadSelection';
+import { findSquadName, listDefaultSquadIds, type SquadSelection } from '@/domain/squadSelection';
 import { useObservable } from '@/hooks/useObservable';
+import { AthleteFormSheet } from '@/screens/athletes/AthleteFormSheet';
 import type { StackParamList } from '@/screens/routes';
 import { ExercisesCard } from './ExercisesCard';
 import { MachinesCard } from './MachinesCard';
-import { SquadCard, type SquadSelection } from './SquadCard';
+import { SquadCard } from './SquadCard';
 import { StartBar } from './StartBar';
 import type { SetupOptions } from './useSetupOptions';
 
@@ -24,7 +25,8 @@ interface SessionSetupFormProps {
 
 export function SessionSetupForm({ options, preselection }: SessionSetupFormProps): ReactNode {
   const { athletes, exercises, collections } = options;
-  const isCompact = useSizeClass() === 'compact';
+  const sizeClass = useSizeClass();
+  const isCompact = sizeClass === 'compact';
   const machines = useObservable(useCoachServices().machines.state, (state) => state.machines);
   const [squad, setSquad] = useState<SquadSelection>({
     athleteIds: preselection?.athleteIds ?? listDefaultSquadIds(athletes),
@@ -35,6 +37,8 @@ export function SessionSetupForm({ options, preselection }: SessionSetupFormProp
   );
   // Stored as exclusions, so that a machine is selected as soon as it connects.
   const [excludedMachineIds, setExcludedMachineIds] = useState<string[]>([]);
+  // The form is here, not in the squad's card, because a rotation remounts that card.
+  const [isCreatingAthlete, setIsCreatingAthlete] = useState(false);
 
   const connectedMachines = machines.filter(({ status }) => status === 'connected');
   const squadIds = new Set(squad.athleteIds);
@@ -49,7 +53,19 @@ export function SessionSetupForm({ options, preselection }: SessionSetupFormProp
   const getName = (): string | null =>
     findSquadName(athleteIds, athletes, [...squad.collections, ...collections]);
   const squadCard = (
-    <SquadCard options={options} squad={{ ...squad, athleteIds }} onChange={setSquad} />
+    <SquadCard
+      options={options}
+      squad={{ ...squad, athleteIds }}
+      onChange={setSquad}
+      onCreateAthlete={() => setIsCreatingAthlete(true)}
+    />
+  );
+  const machinesCard = (
+    <MachinesCard
+      machines={connectedMachines}
+      excludedIds={excludedMachineIds}
+      onChange={setExcludedMachineIds}
+    />
   );
 
   return (
@@ -64,11 +80,7 @@ export function SessionSetupForm({ options, preselection }: SessionSetupFormProp
         <Column flex={1}>
           <ScrollContent>
             {isCompact && squadCard}
-            <MachinesCard
-              machines={connectedMachines}
-              excludedIds={excludedMachineIds}
-              onChange={setExcludedMachineIds}
-            />
+            {sizeClass !== 'expanded' && machinesCard}
             <ExercisesCard
               exercises={exercises}
               selectedIds={exerciseIds}
@@ -76,7 +88,18 @@ export function SessionSetupForm({ options, preselection }: SessionSetupFormProp
             />
           </ScrollContent>
         </Column>
+        {sizeClass === 'expanded' && (
+          <Column flex={1}>
+            <ScrollContent>{machinesCard}</ScrollContent>
+          </Column>
+        )}
       </Row>
+      {isCreatingAthlete && (
+        <AthleteFormSheet
+          onCreated={({ id }) => setSquad({ ...squad, athleteIds: [...athleteIds, id] })}
+          onClose={() => setIsCreatingAthlete(false)}
+        />
+      )}
     </Screen>
   );
 }

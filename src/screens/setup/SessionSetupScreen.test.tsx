@@ -50,6 +50,14 @@ test('deselects one athlete in the sheet on a phone', async () => {
   expect((await startAndReadSession(app)).athletes).toMatchObject([AMARA, MEI]);
 });
 
+test('keeps the form of a new athlete when the layout changes', async () => {
+  await renderSetup();
+  await pressButton('New athlete');
+  await fillField('Name', 'Noah Keller');
+  await applyChange(() => setWindowSize('phone'));
+  expect(screen.getByDisplayValue('Noah Keller')).toBeVisible();
+});
+
 test('gives a deselected machine no lane', async () => {
   const app = await renderSetup();
   await pressControl('checkbox', /^A · Lane 1/);

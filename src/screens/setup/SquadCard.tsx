@@ -1,4 +1,4 @@
-import { partition, xorBy } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
@@ -10,36 +10,29 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { RoundIcon } from '@/components/RoundIcon';
 import { useSizeClass } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
-import type { Collection } from '@/domain/athleteCollections';
-import { listMemberIds } from '@/domain/squadSelection';
+import { listMemberIds, type SquadSelection, toggleCollection } from '@/domain/squadSelection';
 import { getFirstName } from '@/domain/text';
-import { AthleteFormSheet } from '@/screens/athletes/AthleteFormSheet';
 import { MemberList } from '@/screens/athletes/collections/MemberList';
 import type { SetupOptions } from './useSetupOptions';
-
-export interface SquadSelection {
-  athleteIds: string[];
-  /** The groups and tags whose members were selected, before any individual change. */
-  collections: Collection[];
-}
 
 interface SquadCardProps {
   options: SetupOptions;
   squad: SquadSelection;
   onChange: (squad: SquadSelection) => void;
+  onCreateAthlete: () => void;
 }
 
 /** Selects athletes by group, by tag or one by one. On a phone the list opens as a sheet. */
-export function SquadCard({ options, squad, onChange }: SquadCardProps): ReactNode {
+export function SquadCard({
+  options,
+  squad,
+  onChange,
+  onCreateAthlete,
+}: SquadCardProps): ReactNode {
   const isCompact = useSizeClass() === 'compact';
-  const [openSheet, setOpenSheet] = useState<'list' | 'form' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = (): void => setIsSheetOpen(false);
   const setAthleteIds = (athleteIds: string[]): void => onChange({ ...squad, athleteIds });
-
-  function toggleCollection(collection: Collection): void {
-    const collections = xorBy(squad.collections, [collection], ({ id }) => id);
-    onChange({ collections, athleteIds: listMemberIds(options.athletes, collections) });
-  }
 
   // Members come first. Individual changes leave the order alone, so no row moves under a finger.
   const memberIds = new Set(listMemberIds(options.athletes, squad.collections));
@@ -55,14 +48,7 @@ export function SquadCard({ options, squad, onChange }: SquadCardProps): ReactNo
   return (
     <Card
       title="Athletes"
-      accessory={
-        <Button
-          label="New athlete"
-          icon="add"
-          variant="link"
-          onPress={() => setOpenSheet('form')}
-        />
-      }
+      accessory={<Button label="New athlete" icon="add" variant="link" onPress={onCreateAthlete} />}
       style={[styles.card, !isCompact && styles.fill]}
     >
       {options.collections.length > 0 && (
@@ -73,7 +59,7 @@ export function SquadCard({ options, squad, onChange }: SquadCardProps): ReactNo
               label={collection.name}
               icon={collection.kind === 'group' ? 'people-outline' : 'pricetag-outline'}
               isSelected={squad.collections.some(({ id }) => id === collection.id)}
-              onPress={() => toggleCollection(collection)}
+              onPress={() => onChange(toggleCollection(squad, collection, options.athletes))}
             />
           ))}
         </ChipScroller>
@@ -84,12 +70,12 @@ export function SquadCard({ options, squad, onChange }: SquadCardProps): ReactNo
           title="Choose athletes"
           subtitle={firstNames.join(', ') || 'Nobody selected yet'}
           leading={<RoundIcon name="people" />}
-          onPress={() => setOpenSheet('list')}
+          onPress={() => setIsSheetOpen(true)}
         />
       ) : (
         list
       )}
-      {openSheet === 'list' && (
+      {isSheetOpen && (
         <Sheet
           hasList
           title="Choose athletes"
@@ -98,12 +84,6 @@ export function SquadCard({ options, squad, onChange }: SquadCardProps): ReactNo
         >
           {list}
         </Sheet>
-      )}
-      {openSheet === 'form' && (
-        <AthleteFormSheet
-          onCreated={({ id }) => setAthleteIds([...squad.athleteIds, id])}
-          onClose={closeSheet}
-        />
       )}
     </Card>
   );

@@ -10,6 +10,7 @@ import { useColors } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
 import { ValueText } from '@/components/ValueText';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { formatRepLoad } from '@/domain/formatRepLoad';
 import { getFirstName, joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
 import { useSessionState } from '@/screens/control/SessionContext';
@@ -28,8 +29,10 @@ interface AthleteCardProps extends AthleteSummary {
 function getQueueLabel({ lanes, focusedLane }: SessionState, athleteId: string): string | null {
   if (focusedLane.athlete?.id === athleteId) return null;
   const machine = lanes.find(({ athlete }) => athlete?.id === athleteId)?.machines[0];
-  if (machine) return `On ${machine.label ?? machine.name}`;
-  return focusedLane.nextAthleteId === athleteId ? 'Next' : null;
+  if (!machine) return focusedLane.nextAthleteId === athleteId ? 'Next' : null;
+  // Each machine type has its own A and B.
+  const label = machine.type === focusedLane.machines[0]?.type ? machine.label : null;
+  return `On ${label ?? machine.name}`;
 }
 
 export const AthleteCard = memo(function AthleteCard({
@@ -41,7 +44,8 @@ export const AthleteCard = memo(function AthleteCard({
   onSelect,
 }: AthleteCardProps): ReactNode {
   const colors = useColors();
-  const { speed, load } = useUnits();
+  const units = useUnits();
+  const { speed } = units;
   const isActive = useSessionState((state) => state.focusedLane.athlete?.id === athlete.id);
   const queueLabel = useSessionState((state) => getQueueLabel(state, athlete.id));
   const isRecording = useSessionState(isFocusedLaneRecording);
@@ -106,7 +110,7 @@ export const AthleteCard = memo(function AthleteCard({
           />
           <Row gap="xs" justify="space-between">
             <AppText isNumeric variant="caption" color={detailColor} numberOfLines={1}>
-              {latestRep ? load.formatValue(latestRep.loadKg) : speedText}
+              {latestRep ? formatRepLoad(latestRep, units) : speedText}
             </AppText>
             {restTime}
           </Row>

@@ -18,7 +18,7 @@ interface AthleteGridProps {
 }
 
 /** Scrolls only to a card that is out of view, so that a tapped card stays under the finger. */
-function revealCard(
+function scrollCardIntoView(
   list: FlashListRef<AthleteSummary>,
   index: number,
   isHorizontal: boolean,
@@ -39,11 +39,11 @@ export function AthleteGrid({ variant, onSelectAthlete }: AthleteGridProps): Rea
     athletes.findIndex(({ id }) => id === focusedLane.athlete?.id),
   );
   const isStrip = variant === 'strip';
-  const revealActiveCard = useCallback(() => {
-    if (listRef.current) revealCard(listRef.current, activeIndex, isStrip);
+  const scrollToActiveCard = useCallback(() => {
+    if (listRef.current) scrollCardIntoView(listRef.current, activeIndex, isStrip);
   }, [activeIndex, isStrip]);
 
-  useEffect(revealActiveCard, [revealActiveCard]);
+  useEffect(scrollToActiveCard, [scrollToActiveCard]);
 
   return (
     <RestTimeProvider>
@@ -59,7 +59,7 @@ export function AthleteGrid({ variant, onSelectAthlete }: AthleteGridProps): Rea
           renderItem={({ item }) => (
             <AthleteCard {...item} isSmall={isStrip} onSelect={onSelectAthlete} />
           )}
-          onLoad={revealActiveCard}
+          onLoad={scrollToActiveCard}
           showsHorizontalScrollIndicator={false}
           showsVerticalScrollIndicator={false}
           contentContainerStyle={isStrip ? styles.stripContent : undefined}

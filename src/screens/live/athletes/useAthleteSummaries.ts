@@ -2,6 +2,7 @@ import { groupBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import type { Athlete, Rep, Timestamp } from '@/domain/entities';
 import { rankAthletes } from '@/domain/ranking';
+import { listValidReps } from '@/domain/sessionResults';
 import { useSessionState } from '@/screens/control/SessionContext';
 import { useRepHistory } from '../useRepHistory';
 
@@ -11,6 +12,7 @@ export interface AthleteSummary {
   latestRep: Rep | undefined;
   /** When the latest rep of any exercise ended. A discarded rep was an effort too. */
   restStartedAt: Timestamp | undefined;
+  /** Whether `latestRep` is the athlete's all-time best. */
   hasAllTimeBest: boolean;
 }
 
@@ -20,14 +22,17 @@ export function useAthleteSummaries(): AthleteSummary[] {
   const history = useRepHistory();
   return useMemo(() => {
     const repsByAthleteId = groupBy(reps, (rep) => rep.athleteId);
-    const validReps = history.sessionReps.filter(({ status }) => status === 'valid');
+    const validReps = listValidReps(history.sessionReps);
     const validRepsByAthleteId = groupBy(validReps, (rep) => rep.athleteId);
     const records = rankAthletes(history, 'peakSpeed').filter((entry) => entry.isAllTimeBest);
-    return athletes.map((athlete) => ({
-      athlete,
-      latestRep: validRepsByAthleteId[athlete.id]?.at(-1),
-      restStartedAt: repsByAthleteId[athlete.id]?.at(-1)?.recordedAt,
-      hasAllTimeBest: records.some(({ rep }) => rep.athleteId === athlete.id),
-    }));
+    return athletes.map((athlete) => {
+      const latestRep = validRepsByAthleteId[athlete.id]?.at(-1);
+      return {
+        athlete,
+        latestRep,
+        restStartedAt: repsByAthleteId[athlete.id]?.at(-1)?.recordedAt,
+        hasAllTimeBest: records.some(({ rep }) => rep === latestRep),
+      };
+    });
   }, [athletes, history, reps]);
 }

@@ -33,7 +33,7 @@ export function RankingList({
   );
   const highlightedIndex = entries.findIndex(({ rep }) => rep.athleteId === highlightedId);
 
-  const revealHighlightedRow = useCallback(() => {
+  const scrollToHighlightedRow = useCallback(() => {
     const { viewport, content } = heightsRef.current;
     // Rows differ a little in height, so the row below serves as a margin.
     const bottom = ((highlightedIndex + 2) / entries.length) * content;
@@ -41,7 +41,7 @@ export function RankingList({
       scrollRef.current?.scrollTo({ y: Math.max(Math.min(bottom, content) - viewport, 0) });
   }, [entries.length, highlightedIndex]);
 
-  useEffect(revealHighlightedRow, [revealHighlightedRow]);
+  useEffect(scrollToHighlightedRow, [scrollToHighlightedRow]);
 
   if (entries.length === 0) {
     return (
@@ -62,7 +62,7 @@ export function RankingList({
       onLayout={({ nativeEvent }) => (heightsRef.current.viewport = nativeEvent.layout.height)}
       onContentSizeChange={(_width, height) => {
         heightsRef.current.content = height;
-        revealHighlightedRow();
+        scrollToHighlightedRow();
       }}
       style={styles.list}
     >

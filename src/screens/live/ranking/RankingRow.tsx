@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Column, Row } from '@/components/Flex';
+import { Icon } from '@/components/Icon';
 import { useColors } from '@/components/theme';
 import { ValueText } from '@/components/ValueText';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { formatRepLoad } from '@/domain/formatRepLoad';
 import { MODE_LABELS } from '@/domain/labels';
 import type { RankingEntry, RankingMetric } from '@/domain/ranking';
 import { joinDetails } from '@/domain/text';
@@ -61,12 +63,18 @@ export function RankingRow({ entry, metric, isHighlighted }: RankingRowProps): R
         <Row wrap gap="xs" justify="flex-end" style={styles.details}>
           <AppText variant="caption" color="secondaryText" style={styles.load}>
             {joinDetails([
-              units.load.formatValue(rep.loadKg),
+              formatRepLoad(rep, units),
               rep.mode !== exerciseMode && MODE_LABELS[rep.mode],
             ])}
           </AppText>
-          {entry.isSessionBest && <Badge {...RECORD_BADGES.sessionBest} />}
-          {entry.isAllTimeBest && <Badge {...RECORD_BADGES.allTimeBest} />}
+          {entry.isSessionBest && entry.isAllTimeBest && (
+            <View role="img" aria-label={RECORD_BADGES.allTimeBest.label}>
+              <Icon name="trophy" size={14} color="force" />
+            </View>
+          )}
+          {(entry.isSessionBest || entry.isAllTimeBest) && (
+            <Badge {...RECORD_BADGES[entry.isSessionBest ? 'sessionBest' : 'allTimeBest']} />
+          )}
         </Row>
       </Column>
     </Row>

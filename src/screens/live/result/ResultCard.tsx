@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { useSizeClass } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
+import { formatRepLoad } from '@/domain/formatRepLoad';
 import { useUnits } from '@/hooks/useUnits';
 import { LaneTrace } from '@/screens/control/LaneTrace';
 import { LiveReadout } from '@/screens/control/LiveReadout';
@@ -47,7 +48,7 @@ export function ResultCard({ dismissedRepId, onSelectAthlete }: ResultCardProps)
   const reference = previousBestAtLoad &&
     referenceFrame && {
       frame: referenceFrame,
-      label: `Previous best at ${units.load.formatValue(previousBestAtLoad.loadKg)}`,
+      label: `Previous best at ${formatRepLoad(previousBestAtLoad, units)}`,
     };
   return (
     <SwipeSwitch

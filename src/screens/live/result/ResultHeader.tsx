@@ -11,7 +11,11 @@ import { formatRepConditions } from '@/domain/historyText';
 import type { RepAssessment } from '@/domain/ranking';
 import { joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
-import { type BadgeContent, STATUS_BADGES } from '@/screens/control/laneText';
+import {
+  type BadgeContent,
+  CONTROL_STATUS_BADGES,
+  formatLaneConditions,
+} from '@/screens/control/laneText';
 import { useSessionState } from '@/screens/control/SessionContext';
 import { RepCorrectionSheet } from '@/screens/history/RepCorrectionSheet';
 import type { LaneState } from '@/services/training/sessionState';
@@ -28,7 +32,7 @@ interface ResultHeaderProps {
 }
 
 function selectBadge({ lane, rep, record }: ResultHeaderProps): BadgeContent | null {
-  if (!rep) return STATUS_BADGES[lane.status];
+  if (!rep) return CONTROL_STATUS_BADGES[lane.status];
   return rep.status === 'discarded' ? DISCARDED_BADGE : record && RECORD_BADGES[record];
 }
 
@@ -44,8 +48,6 @@ export function ResultHeader(props: ResultHeaderProps): ReactNode {
   const [correctedRep, setCorrectedRep] = useState<Rep>();
 
   const badge = selectBadge(props);
-  const { mode, loadKg, bodySide } = rep ?? lane;
-  const machineIds = rep?.machineIds ?? lane.machines.map(({ id }) => id);
   const earlierReps = sessionReps.filter(
     ({ athleteId, status, recordedAt }) =>
       athleteId === athlete?.id && status === 'valid' && (!rep || recordedAt < rep.recordedAt),
@@ -59,7 +61,7 @@ export function ResultHeader(props: ResultHeaderProps): ReactNode {
         <AppText variant={isCompact ? 'caption' : 'detail'} color="secondaryText" numberOfLines={1}>
           {joinDetails([
             `Rep ${earlierReps.length + 1}`,
-            loadKg !== null && formatRepConditions({ mode, loadKg, bodySide, machineIds }, units),
+            rep ? formatRepConditions(rep, units) : formatLaneConditions(lane, units),
           ])}
         </AppText>
       </Column>

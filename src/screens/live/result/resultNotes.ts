@@ -21,9 +21,9 @@ export function formatImprovement(
 ): string | null {
   const { record, previousBest, previousBestAtLoad } = assessment;
   if (!rep || (record !== 'allTimeBest' && record !== 'bestAtLoad')) return null;
-  const beatenRep = record === 'allTimeBest' ? previousBest : previousBestAtLoad;
-  if (!beatenRep) return null;
-  return `${speed.formatValue(rep.peakSpeedMs - beatenRep.peakSpeedMs)} on previous best`;
+  const previousRecord = record === 'allTimeBest' ? previousBest : previousBestAtLoad;
+  if (!previousRecord) return null;
+  return `${speed.formatValue(rep.peakSpeedMs - previousRecord.peakSpeedMs)} on previous best`;
 }
 
 function formatBest(rep: Rep, units: Units): string {
@@ -33,7 +33,11 @@ function formatBest(rep: Rep, units: Units): string {
   ]);
 }
 
-function formatTarget(targetSpeedMs: number, rep: Rep | undefined, { speed }: Units): string {
+function formatTargetOutcome(
+  targetSpeedMs: number,
+  rep: Rep | undefined,
+  { speed }: Units,
+): string {
   const target = `Target ${speed.formatValue(targetSpeedMs)}`;
   if (rep?.status !== 'valid') return target;
   return `${target} ${isTargetReached(rep, targetSpeedMs) ? 'reached' : 'missed'}`;
@@ -43,10 +47,10 @@ function formatTarget(targetSpeedMs: number, rep: Rep | undefined, { speed }: Un
 export function listResultNotes(subject: NoteSubject, units: Units): string[] {
   const { rep, assessment, targetSpeedMs, profile } = subject;
   const deviationPct = rep && profile ? calculateProfileDeviation(rep, profile) : null;
-  const standingBest = assessment.record !== 'allTimeBest' && assessment.previousBest;
+  const currentBest = assessment.record !== 'allTimeBest' && assessment.previousBest;
   return compact([
-    targetSpeedMs !== null && formatTarget(targetSpeedMs, rep, units),
+    targetSpeedMs !== null && formatTargetOutcome(targetSpeedMs, rep, units),
     deviationPct !== null && formatProfileDeviation(deviationPct),
-    standingBest && formatBest(standingBest, units),
+    currentBest && formatBest(currentBest, units),
   ]);
 }
