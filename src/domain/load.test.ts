@@ -74,16 +74,36 @@ describe('resisting and assisting', () => {
     expect(calculateWith({ mode: 'variable' }).loadKg).toBe(8);
   });
 
-  it.each([{ mode: 'assisted' }, { category: 'strength' }] as const)(
-    'does not turn a target speed into a load for %j',
-    (fields) => {
-      const target = buildTarget({ targetSpeedMs: 5 });
-      expect(calculateWith({ exercise: buildExercise(fields), target }).loadKg).toBe(8);
-    },
-  );
+  it.each([
+    { mode: 'assisted' },
+    { mode: 'variable' },
+    { category: 'strength' },
+    { category: 'changeOfDirection' },
+  ] as const)('does not turn a target speed into a load for %j', (fields) => {
+    const target = buildTarget({ targetSpeedMs: 5 });
+    expect(calculateWith({ exercise: buildExercise(fields), target }).loadKg).toBe(8);
+  });
+
+  it('does not prescribe from the profile after a switch to variable mode', () => {
+    expect(
+      calculateWith({ mode: 'variable', target: buildTarget({ targetSpeedMs: 5 }) }).loadKg,
+    ).toBe(8);
+  });
 
   it('never prescribes assistance from a decrement', () => {
     expect(calculateWith({ exercise: { ...DECREMENT_EXERCISE, mode: 'assisted' } }).loadKg).toBe(1);
+  });
+});
+
+describe('synchro', () => {
+  const exercise = { ...DECREMENT_EXERCISE, synchro: true };
+
+  it('shares the load of a decrement between the machines', () => {
+    expect(calculateWith({ exercise }).loadKg).toBe(22.5);
+  });
+
+  it('shares the load of a target speed between the machines', () => {
+    expect(calculateWith({ exercise, target: buildTarget({ targetSpeedMs: 7 }) }).loadKg).toBe(10);
   });
 });
 

@@ -35,7 +35,7 @@ export type PlannedLoad =
 
 export interface LoadInput {
   athlete: Pick<Athlete, 'bodyMassKg'>;
-  exercise: Pick<Exercise, 'mode' | 'category' | 'loadingMethod' | 'presetValue'>;
+  exercise: Pick<Exercise, 'mode' | 'category' | 'loadingMethod' | 'presetValue' | 'synchro'>;
   target: Pick<Target, 'targetLoadKg' | 'targetSpeedMs' | 'targetDecrementPct'> | null;
   profile: ProfileFit | null;
   /** The selected mode; the exercise's mode by default. */
@@ -75,9 +75,9 @@ export function calculateVariableLoad(
   return clamp(loadKg, loadRange.min, loadRange.max);
 }
 
-/** A profile is fitted to resisted runs, so it predicts neither assistance nor a lift. */
+/** A profile is fitted to straight sprints against a constant load, and predicts nothing else. */
 export function canProfilePrescribe(exercise: Pick<Exercise, 'mode' | 'category'>): boolean {
-  return exercise.mode !== 'assisted' && exercise.category !== 'strength';
+  return exercise.category === 'sprint' && exercise.mode === 'resisted';
 }
 
 /** Whether one of the two modes assists and the other resists. */
@@ -105,26 +105,29 @@ function selectMinimumLoad({ loadRange }: LoadInput): PlannedLoad {
   return acceptLoad(loadRange ? alignLoadRange(loadRange).min : 0, { type: 'machineMinimum' });
 }
 
-function prescribeLoad(profile: ProfileFit | null, source: ProfileSource): PlannedLoad {
+/** A profile gives the total load on the athlete, which a synchro pair shares. */
+function prescribeLoad({ profile, exercise }: LoadInput, source: ProfileSource): PlannedLoad {
   if (!profile) return rejectLoad({ type: 'missingProfile' });
   const { v0, l0, slope } = profile;
   if (l0 === null || slope <= 0) return rejectLoad({ type: 'unusableProfile' });
+  const machineCount = exercise.synchro ? 2 : 1;
   if (source.type !== 'targetSpeed') {
-    return acceptLoad(calculateDecrementLoad(l0, source.decrementPct), source);
+    return acceptLoad(calculateDecrementLoad(l0 / machineCount, source.decrementPct), source);
   }
   return source.speedMs > v0
     ? rejectLoad({ type: 'targetSpeedTooHigh', speedMs: source.speedMs, v0 })
-    : acceptLoad((v0 - source.speedMs) / slope, source);
+    : acceptLoad((v0 - source.speedMs) / slope / machineCount, source);
 }
 
-function selectTargetLoad({ exercise, target, profile }: LoadInput): PlannedLoad | null {
+function selectTargetLoad(input: LoadInput): PlannedLoad | null {
+  const { exercise, target } = input;
   if (!target) return null;
   const { targetLoadKg, targetSpeedMs: speedMs, targetDecrementPct: decrementPct } = target;
   if (targetLoadKg !== null) return acceptLoad(targetLoadKg, { type: 'targetLoad' });
   if (!canProfilePrescribe(exercise)) return null;
-  if (speedMs !== null) return prescribeLoad(profile, { type: 'targetSpeed', speedMs });
+  if (speedMs !== null) return prescribeLoad(input, { type: 'targetSpeed', speedMs });
   if (decrementPct === null) return null;
-  return prescribeLoad(profile, { type: 'targetDecrement', decrementPct });
+  return prescribeLoad(input, { type: 'targetDecrement', decrementPct });
 }
 
 function selectPresetLoad(input: LoadInput): PlannedLoad {
@@ -143,7 +146,7 @@ function selectPresetLoad(input: LoadInput): PlannedLoad {
       });
     case 'speedDecrement':
       return canProfilePrescribe(input.exercise)
-        ? prescribeLoad(input.profile, { type: 'presetDecrement', decrementPct: presetValue })
+        ? prescribeLoad(input, { type: 'presetDecrement', decrementPct: presetValue })
         : selectMinimumLoad(input);
   }
 }
@@ -154,7 +157,8 @@ function selectLoad(input: LoadInput): PlannedLoad {
   // A load that is safe as resistance can pull an athlete over as assistance.
   if (isLoadReversed(mode, exercise.mode)) return selectMinimumLoad(input);
   if (suggestedLoadKg !== undefined) return acceptLoad(suggestedLoadKg, { type: 'suggested' });
-  return selectTargetLoad(input) ?? selectPresetLoad(input);
+  const inputInMode = { ...input, exercise: { ...exercise, mode } };
+  return selectTargetLoad(inputInMode) ?? selectPresetLoad(inputInMode);
 }
 
 /** Decides the load per machine. A load outside `loadRange` is a problem and is never clamped. */
