@@ -48,9 +48,8 @@ export class MachineConnection {
   private cancelReconnect: CancelTimer = noop;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { machine, clock } = dependencies;
-    this.machine = machine;
-    this.driver = new MachineDriver({ clock, onUnresponsive: () => this.closeLink() });
+    this.machine = dependencies.machine;
+    this.driver = new MachineDriver({ onUnresponsive: () => this.closeLink() });
   }
 
   /** Rejects with a `MachineError` if the attempt fails. Only a lost connection is retried. */

@@ -1,11 +1,9 @@
 import type { MachineSettings } from '@/domain/machine';
-import type { CancelTimer, Clock } from '@/interfaces/Clock';
 import { MachineError, type MachineEvent, type MachineLink } from '@/interfaces/MachineLink';
 import type { Observable } from '@/interfaces/Observable';
 import { Store } from '@/services/Store';
 
 const MAX_ARM_ID = 255;
-const STOP_RETRY_DELAY_MILLIS = 100;
 const MAX_STOP_RETRY_COUNT = 3;
 
 export type RepEvent = Extract<MachineEvent, { armId: number }>;
@@ -20,7 +18,6 @@ interface DriverState {
 }
 
 interface Dependencies {
-  clock: Clock;
   /** Called when Stop keeps failing, so that the link is replaced. */
   onUnresponsive: () => void;
 }
@@ -39,7 +36,6 @@ export class MachineDriver {
   /** A Stop that was written in an earlier epoch does not prove that the machine is disarmed. */
   private loadEpoch = 0;
   private stopRetryCount = 0;
-  private cancelStopRetry: CancelTimer | null = null;
   private readonly stopResolvers: (() => void)[] = [];
 
   constructor(private readonly dependencies: Dependencies) {}
@@ -124,22 +120,18 @@ export class MachineDriver {
     );
   }
 
+  /** It uses no timer, because timers do not fire while the app is in the background. */
   private retryStop(link: MachineLink): void {
-    this.cancelStopRetry ??= this.dependencies.clock.setTimeout(() => {
-      this.cancelStopRetry = null;
-      this.stopRetryCount += 1;
-      if (this.stopRetryCount > MAX_STOP_RETRY_COUNT) this.dependencies.onUnresponsive();
-      else this.writeStop(link);
-    }, STOP_RETRY_DELAY_MILLIS);
     this.store.mergeValue({ mayBeLoaded: true, isStopUnconfirmed: true });
+    this.stopRetryCount += 1;
+    if (this.stopRetryCount > MAX_STOP_RETRY_COUNT) this.dependencies.onUnresponsive();
+    else this.writeStop(link);
   }
 
   private settleStop(state: DriverState): void {
     this.loadEpoch += 1;
     this.repListener = null;
     this.stopRetryCount = 0;
-    this.cancelStopRetry?.();
-    this.cancelStopRetry = null;
     for (const resolve of this.stopResolvers.splice(0)) resolve();
     this.store.setValue(state);
   }

@@ -63,6 +63,16 @@ describe('Stop', () => {
     expect(getLane().status).toBe('idle');
   });
 
+  it.each([1, Infinity])('disarms without a timer after %d refusals', async (count) => {
+    const { machineA, machines, pressArm, clock } = await startTestSession();
+    await pressArm();
+    jest.spyOn(clock, 'setTimeout').mockReturnValue(jest.fn());
+    machineA.setCommandFault('stop', { kind: 'refuse', count });
+    machines.stopAllMachines();
+    await clock.advanceTime(0);
+    expect(getActivity(machineA)).toBe('idle');
+  });
+
   it('warns for as long as it is unconfirmed', async () => {
     const { machineA, machines, pressArm, clock } = await startTestSession();
     await pressArm();
