@@ -3,7 +3,7 @@ import type { BodySide, Mode } from '@/domain/entities';
 import { LOAD_STEP_KG, roundLoad, type VariableCurve } from '@/domain/load';
 import type { Lane } from './Lane';
 import type { ManualValues } from './ManualSettings';
-import { planLane, type SessionContext } from './planLane';
+import { listLaneMachines, planLane, type SessionContext } from './planLane';
 import type { LanePlan } from './sessionState';
 
 interface Dependencies {
@@ -29,7 +29,9 @@ export class LaneControls {
     if (athleteId !== null) this.selectAthlete(athleteId);
   }
 
+  /** An exercise for another machine type moves the focus to a lane of that type, if there is one. */
   selectExercise(exerciseId: string): void {
+    this.focusCompatibleLane(exerciseId);
     if (exerciseId === this.lane.exerciseId) return;
     this.applyChange((lane) => lane.setExercise(exerciseId));
   }
@@ -84,6 +86,17 @@ export class LaneControls {
 
   private get plan(): LanePlan {
     return planLane(this.lane, this.dependencies.getContext());
+  }
+
+  private focusCompatibleLane(exerciseId: string): void {
+    const context = this.dependencies.getContext();
+    const { data, lanes } = context;
+    const machineType = data.exercises.find(({ id }) => id === exerciseId)?.machineType;
+    const compatibleLane = [lanes.focusedLane, ...lanes.visibleLanes].find((lane) =>
+      listLaneMachines(lane, context).some(({ type }) => type === machineType),
+    );
+    lanes.focusedLane = compatibleLane ?? lanes.focusedLane;
+    this.dependencies.onChange();
   }
 
   private setManualValues(values: ManualValues): void {

@@ -1,6 +1,7 @@
 import { countBy, minBy, sortBy, without } from 'es-toolkit';
 import type { Exercise } from '@/domain/entities';
 import type { MachineSummary } from '@/domain/machine';
+import { listValidReps } from '@/domain/sessionResults';
 import { assignMachines } from './assignMachines';
 import { AthleteQueues } from './AthleteQueues';
 import { Lane, type LaneDependencies } from './Lane';
@@ -112,8 +113,7 @@ export class LaneGroup {
 
     // Starting with the fewest reps makes a resumed session continue its round.
     for (const lane of this.visibleLanes.filter(({ athleteId }) => athleteId === null)) {
-      const validReps = reps.filter(({ status }) => status === 'valid');
-      const repCounts = countBy(validReps, ({ athleteId }) => athleteId);
+      const repCounts = countBy(listValidReps(reps), ({ athleteId }) => athleteId);
       const queue = this.queues.listQueue(lane.laneId);
       lane.athleteId = minBy(queue, (id) => repCounts[id] ?? 0) ?? athleteIds[0] ?? null;
     }

@@ -1,5 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { compact, noop, union, unionBy } from 'es-toolkit';
+import { compact, difference, noop, union, unionBy } from 'es-toolkit';
 import type { Repositories } from '@/database/createRepositories';
 import type { Database } from '@/database/Database';
 import type { TableName } from '@/database/schema';
@@ -63,7 +63,7 @@ export class SessionRecords {
     });
     // After a failed read the session goes on with the records that it has.
     this.unsubscribe = dependencies.database.subscribe((tables) => {
-      if (tables.has('reps')) this.reloadReps().catch(noop);
+      if (tables.has('reps')) this.handleRepChange().catch(noop);
       if (SETUP_TABLES.some((table) => tables.has(table))) this.reloadSetup().catch(noop);
     });
   }
@@ -113,6 +113,14 @@ export class SessionRecords {
     await this.dependencies.repositories.reps.createRep(rep);
     // The commit started a read. Waiting for it keeps the rep in `reps` without a gap.
     await this.lastRepRead;
+  }
+
+  /** An athlete to whom a rep was moved joins the squad, so that the result has a name. */
+  private async handleRepChange(): Promise<void> {
+    await this.reloadReps();
+    const repAthleteIds = this.storedReps.map(({ athleteId }) => athleteId);
+    const missingIds = difference(repAthleteIds, this.store.getValue().session.athleteIds);
+    if (missingIds.length > 0) await this.addAthletes(missingIds);
   }
 
   private async reloadSetup(): Promise<void> {

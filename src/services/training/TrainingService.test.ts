@@ -153,6 +153,15 @@ describe('a profile session', () => {
     expect(getLane()).toMatchObject({ loadKg: 10, loadSource: { type: 'suggested' } });
   });
 
+  it('suggests a fourth load after three loads were each run twice', async () => {
+    const { controls, getLane, recordRep } = await openProfile(await startTestSession());
+    for (const loadKg of [2, 2, 10, 10, 18, 18]) {
+      controls.setLoad(loadKg);
+      await recordRep();
+    }
+    expect(getLane().loadKg).toBe(27);
+  });
+
   it('reopens with its runs after a restart', async () => {
     const context = await openProfile(await startTestSession());
     await context.recordRep();

@@ -26,6 +26,15 @@ describe('after a rep', () => {
     expect(getLane().lastResult?.rep.athleteId).toBe(AMARA.id);
   });
 
+  it('adds the athlete to whom it is moved to the squad', async () => {
+    const { getState, getLane, recordRep, repositories, clock } = await startTestSession();
+    await recordRep();
+    await repositories.athletes.createAthlete(MEI);
+    await repositories.reps.moveRep(getLane().lastResult!.rep.id, MEI);
+    await clock.advanceTime(0);
+    expect(getState().athletes.at(-1)?.name).toBe('Mei Tanaka');
+  });
+
   it('returns to the first athlete after the last', async () => {
     const { getLane, recordRep } = await startTestSession();
     await recordRep();
@@ -113,6 +122,15 @@ describe('two lanes', () => {
       { machines: [{ id: 'lane-1' }], exercise: { id: SPRINT.id } },
       { machines: [{ id: 'rack-1' }], exercise: { id: ISOKINETIC_SQUAT.id } },
     ]);
+  });
+
+  it('pass the focus to the machine type that an exercise needs', async () => {
+    const { controls, getLane } = await startTestSession({
+      exercises: [SPRINT, ISOKINETIC_SQUAT],
+      machineIds: ['lane-1', 'rack-1'],
+    });
+    controls.selectExercise(ISOKINETIC_SQUAT.id);
+    expect(getLane()).toMatchObject({ machines: [{ id: 'rack-1' }], canArm: true });
   });
 
   it('add a latecomer to the shorter queue', async () => {

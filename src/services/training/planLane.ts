@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import type { ArmProblem } from '@/domain/armProblem';
 import type { Athlete, Exercise } from '@/domain/entities';
 import { alignLoadRange } from '@/domain/load';
@@ -50,7 +50,7 @@ function suggestProfileLoad(
     .map(({ loadKg }) => loadKg);
   const loadKg = suggestNextLoad({
     bodyMassKg: athlete.bodyMassKg,
-    completedLoadsKg,
+    completedLoadsKg: uniq(completedLoadsKg),
     limits: limits ?? { minLoadKg: 0, maxLoadKg: Infinity },
   });
   return loadKg ?? completedLoadsKg.at(-1);
