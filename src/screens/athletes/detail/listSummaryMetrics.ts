@@ -2,11 +2,9 @@ import { createMetric, type Metric } from '@/components/MetricGrid';
 import type { TargetValues } from '@/domain/athleteTargets';
 import { formatFieldNumber } from '@/domain/fieldSchemas';
 import { calculateDecrementLoad } from '@/domain/load';
+import { PEAK_POWER_DECREMENT_PCT } from '@/domain/trainingZone';
 import type { Units } from '@/domain/units';
 import type { AthleteOverview } from './readAthleteOverview';
-
-/** On a linear profile, power peaks at half of the maximum speed. */
-const PEAK_POWER_DECREMENT_PCT = 50;
 
 function createTargetMetric(label: string, target: TargetValues, units: Units): Metric {
   if (target.targetSpeedMs !== null) return createMetric(label, target.targetSpeedMs, units.speed);
