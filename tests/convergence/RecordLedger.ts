@@ -46,6 +46,10 @@ export class RecordLedger {
     this.entries.get(id).editors.add(tablet);
   }
 
+  wasDeleted(id: string) {
+    return this.entries.get(id).deletions.length > 0;
+  }
+
   /** False for a deleted or erased record, and for another coach's. */
   isAllowed(id: string) {
     const entry = this.entries.get(id);

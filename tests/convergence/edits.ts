@@ -1,3 +1,4 @@
+import { RecordDeletedError } from '@/domain/RecordDeletedError';
 import { buildProfile, buildSession, buildTag, buildTarget } from '@tests/support/factories';
 import type { SyncTablet } from '@tests/support/SyncTablet';
 import type { RecordLedger } from './RecordLedger';
@@ -76,7 +77,12 @@ async function saveTarget(context: EditContext) {
   const { tablet, ledger, pickOne } = context;
   const athleteId = (await pickAthlete(context)).id;
   const fields = { ...TARGET, athleteId, targetLoadKg: pickOne(NUMBERS) };
-  ledger.logCreation(tablet, await tablet.repositories.targets.saveTarget(fields));
+  try {
+    ledger.logCreation(tablet, await tablet.repositories.targets.saveTarget(fields));
+  } catch (error) {
+    // A tablet can learn of a target's deletion before its athlete's, and then refuses the write.
+    if (!(error instanceof RecordDeletedError && ledger.wasDeleted(athleteId))) throw error;
+  }
 }
 
 async function createProfile(context: EditContext) {

@@ -1,4 +1,4 @@
-import { and, lte } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import { zip } from 'es-toolkit';
 import { z } from 'zod';
 import type { Database, Transaction } from '@/database/Database';
@@ -110,6 +110,8 @@ export class SyncRepository {
   requeueAllRecords(checkpoint: Checkpoint): Promise<void> {
     return this.dependencies.database.runTransaction(async (transaction) => {
       await transaction.delete(syncQueue);
+      // A target's id is derived, so its tombstone would block a restored athlete's target for good.
+      await transaction.delete(tombstones).where(eq(tombstones.entity, 'target'));
       for (const entity of ENTITIES) {
         const table = ENTITY_TABLES[entity];
         const rows = await transaction.select({ id: table.id }).from(table);

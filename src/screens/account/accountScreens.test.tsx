@@ -117,6 +117,12 @@ describe('a lapsed subscription', () => {
     expect(screen.getByText('Subscription ended')).toBeVisible();
   });
 
+  it('keeps Settings within reach', async () => {
+    await renderApp({ subscriptionActive: false });
+    await pressButton('Settings');
+    expect(screen.getByText('Request data deletion')).toBeVisible();
+  });
+
   it('is reported again on Retry', async () => {
     await renderApp({ subscriptionActive: false });
     await pressButton('Retry');

@@ -13,7 +13,7 @@ import { useSignOut } from '@/screens/account/useSignOut';
 import { useSubscriptionCheck } from '@/screens/subscription/useSubscriptionCheck';
 import type { SubscriptionStatus } from '@/services/subscription/evaluateSubscription';
 
-const STATUS_BADGES: Record<SubscriptionStatus, { label: string; tone: Tone }> = {
+const SUBSCRIPTION_STATUS_BADGES: Record<SubscriptionStatus, { label: string; tone: Tone }> = {
   active: { label: 'Active', tone: 'success' },
   graceEnding: { label: 'Check soon', tone: 'warning' },
   graceExpired: { label: 'Check now', tone: 'danger' },
@@ -25,7 +25,7 @@ export function AccountCard(): ReactNode {
   const { coach, subscription } = useCoachServices();
   const { status, checkedAt } = useObservable(subscription.state);
   const now = useCurrentTime();
-  const check = useSubscriptionCheck();
+  const checkSubscription = useSubscriptionCheck();
   const signOut = useSignOut();
   return (
     <Card title="Account">
@@ -36,9 +36,9 @@ export function AccountCard(): ReactNode {
           title="Subscription"
           subtitle={`Last checked: ${formatDay(checkedAt, now)}`}
           accessibilityHint="Checks your subscription now"
-          trailing={<Badge {...STATUS_BADGES[status]} />}
-          disabled={check.isRunning}
-          onPress={() => check.run()}
+          trailing={<Badge {...SUBSCRIPTION_STATUS_BADGES[status]} />}
+          disabled={checkSubscription.isRunning}
+          onPress={() => checkSubscription.run()}
         />
         <ListRow
           leading={<RoundIcon name="log-out" />}

@@ -8,7 +8,7 @@ import { useDataDeletion } from './useDataDeletion';
 
 export function DataCard(): ReactNode {
   const exportFile = useExport();
-  const deletion = useDataDeletion();
+  const deleteData = useDataDeletion();
   return (
     <Card title="Your data">
       <DividedList>
@@ -25,8 +25,8 @@ export function DataCard(): ReactNode {
           title="Request data deletion"
           subtitle="From the cloud and this device"
           hasChevron
-          disabled={deletion.isRunning}
-          onPress={() => deletion.run()}
+          disabled={deleteData.isRunning}
+          onPress={() => deleteData.run()}
         />
       </DividedList>
     </Card>

@@ -7,6 +7,8 @@ import { useSubscriptionCheck } from './useSubscriptionCheck';
 
 export function SubscriptionBanner(): ReactNode {
   const notice = getSubscriptionNotice(useObservable(useCoachServices().subscription.state));
-  const check = useSubscriptionCheck();
-  return notice && <Banner {...notice} actions={[{ label: 'Check', onPress: check.run }]} />;
+  const checkSubscription = useSubscriptionCheck();
+  return (
+    notice && <Banner {...notice} actions={[{ label: 'Check', onPress: checkSubscription.run }]} />
+  );
 }

@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
 import { useObservable } from '@/hooks/useObservable';
-import { useSignOut } from '@/screens/account/useSignOut';
 import type { ScreenProps } from '@/screens/routes';
 import { getSubscriptionNotice } from './subscriptionText';
 import { useSubscriptionCheck } from './useSubscriptionCheck';
@@ -13,35 +14,38 @@ export function SubscriptionRequiredScreen({
   navigation,
 }: ScreenProps<'SubscriptionRequired'>): ReactNode {
   const state = useObservable(useCoachServices().subscription.state);
-  const check = useSubscriptionCheck();
-  const signOut = useSignOut();
+  const checkSubscription = useSubscriptionCheck();
+  const isFocused = useIsFocused();
+  const [hasPreviousScreen] = useState(() => navigation.canGoBack());
   const notice = getSubscriptionNotice(state);
 
   useEffect(() => {
-    if (!state.allowsTraining) return;
+    if (!isFocused || !state.allowsTraining) return;
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.replace('Home');
-  }, [navigation, state.allowsTraining]);
+  }, [isFocused, navigation, state.allowsTraining]);
 
   return (
     <Screen>
+      {hasPreviousScreen && <ScreenHeader title="Subscription" />}
       {notice && (
         <EmptyState
           icon="lock-closed"
           title="Subscription required"
           message={`${notice.message} You can still read, export and back up your results.`}
         >
-          <Button label="Retry" icon="refresh" isBusy={check.isRunning} onPress={check.run} />
+          <Button
+            label="Retry"
+            icon="refresh"
+            isBusy={checkSubscription.isRunning}
+            onPress={checkSubscription.run}
+          />
           <Button
             label="View history"
             variant="secondary"
             onPress={() => navigation.popTo('Home', { screen: 'Sessions' })}
           />
-          {navigation.canGoBack() ? (
-            <Button label="Go back" variant="link" onPress={() => navigation.goBack()} />
-          ) : (
-            <Button label="Use another account" variant="link" onPress={signOut.run} />
-          )}
+          <Button label="Settings" variant="link" onPress={() => navigation.navigate('Settings')} />
         </EmptyState>
       )}
     </Screen>

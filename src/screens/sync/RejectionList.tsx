@@ -13,7 +13,7 @@ import { describeRejectedRecord, describeRejectionReason } from './rejectionText
 export function RejectionList(): ReactNode {
   const { sync } = useCoachServices();
   const query = useRejections();
-  const retry = useAction('Couldn’t retry the backup', async () => {
+  const retryRecords = useAction('Couldn’t retry the backup', async () => {
     await sync.retryRejectedRecords();
     if ((await sync.listRejections()).length > 0) {
       showErrorToast('Still not accepted', 'Correct the value, and it backs up by itself.');
@@ -34,7 +34,12 @@ export function RejectionList(): ReactNode {
           </DividedList>
         )}
       </QueryView>
-      <Button label="Retry" icon="refresh" isBusy={retry.isRunning} onPress={retry.run} />
+      <Button
+        label="Retry"
+        icon="refresh"
+        isBusy={retryRecords.isRunning}
+        onPress={retryRecords.run}
+      />
     </Column>
   );
 }

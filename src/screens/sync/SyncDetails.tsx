@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/Flex';
 import { RoundIcon } from '@/components/RoundIcon';
 import { SPACING } from '@/constants/layout';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
-import { formatDay, formatTimeOfDay } from '@/domain/dates';
+import { formatDayAndTime } from '@/domain/historyText';
 import { formatCount } from '@/domain/text';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useObservable } from '@/hooks/useObservable';
@@ -25,8 +25,7 @@ export function SyncDetails(): ReactNode {
   const { icon, tone, title, message } = describeSyncStatus(state);
   const { lastSyncedAt, pendingCount, rejectedCount, conflictingEpoch } = state;
   const changeCount = pendingCount + rejectedCount;
-  const lastBackupText =
-    lastSyncedAt && `${formatDay(lastSyncedAt, now)}, ${formatTimeOfDay(lastSyncedAt)}`;
+  const lastBackupText = lastSyncedAt && formatDayAndTime(lastSyncedAt, now);
 
   return (
     <Column gap="sm">

@@ -11,7 +11,7 @@ export function useDataEpochActions(): ButtonProps[] {
   const requestConfirmation = useConfirmation();
   const eraseLocalData = useEraseLocalData();
 
-  const erase = useAction('Couldn’t erase this device’s copy', async () => {
+  const confirmErasure = useAction('Couldn’t erase this device’s copy', async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Erase this device’s copy?',
       message: `This removes ${await describeLocalData(repositories)} from this device, including any that were never backed up. It can’t be undone.`,
@@ -21,7 +21,7 @@ export function useDataEpochActions(): ButtonProps[] {
     if (isConfirmed) await eraseLocalData();
   });
 
-  const backUp = useAction('Couldn’t start the backup', async () => {
+  const confirmBackup = useAction('Couldn’t start the backup', async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Back up this device’s copy?',
       message: `This puts ${await describeLocalData(repositories)} back in the cloud and on your other devices.`,
@@ -31,7 +31,7 @@ export function useDataEpochActions(): ButtonProps[] {
   });
 
   return [
-    { label: 'Erase copy', variant: 'dangerTint', onPress: erase.run },
-    { label: 'Back up again', variant: 'secondary', onPress: backUp.run },
+    { label: 'Erase copy', variant: 'dangerTint', onPress: confirmErasure.run },
+    { label: 'Back up again', variant: 'secondary', onPress: confirmBackup.run },
   ];
 }

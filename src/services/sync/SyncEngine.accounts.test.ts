@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { InMemoryServer } from '@dev/api/InMemoryServer';
+import { buildTarget } from '@tests/support/factories';
 import { ManualClock } from '@tests/support/ManualClock';
 import { COACH, OTHER_COACH, setUpSync, setUpTwoTablets, syncInOrder } from '@tests/support/sync';
 import { SyncTablet } from '@tests/support/SyncTablet';
@@ -128,4 +129,20 @@ it('keeps an athlete deleted when two tablets back up again', async () => {
   await tablet.sync.backUpAgain();
   await syncInOrder(offlineTablet, tablet);
   expect(listServerRecords('athlete')).toEqual([]);
+});
+
+it('accepts a target for an athlete whom backing up again restored', async () => {
+  const { tablet, offlineTablet, athlete, listServerRecords } = await setUpTwoTablets();
+  const target = buildTarget({ athleteId: athlete.id });
+  await tablet.repositories.athletes.deleteAthlete(athlete.id);
+  await offlineTablet.repositories.targets.saveTarget(target);
+  // Under load nothing is pulled, so the tablet learns only of the target's deletion.
+  offlineTablet.isUnderLoad.setValue(true);
+  await syncInOrder(tablet, offlineTablet);
+  await offlineTablet.sync.deleteCloudData();
+  await offlineTablet.sync.backUpAgain();
+
+  await offlineTablet.repositories.targets.saveTarget(target);
+  await syncInOrder(offlineTablet);
+  expect(listServerRecords('target')).toHaveLength(1);
 });
