@@ -139,6 +139,7 @@ it('accepts a target for an athlete whom backing up again restored', async () =>
   // Under load nothing is pulled, so the tablet learns only of the target's deletion.
   offlineTablet.isUnderLoad.setValue(true);
   await syncInOrder(tablet, offlineTablet);
+  await tablet.signOut();
   await offlineTablet.sync.deleteCloudData();
   await offlineTablet.sync.backUpAgain();
 
