@@ -42,7 +42,6 @@ function ResumableSessionBanner({ session }: { session: Session }): ReactNode {
     });
     if (isConfirmed) await training.abandonSession();
   });
-  if (!resumeSession) return null;
   return (
     <Banner
       icon="stopwatch"

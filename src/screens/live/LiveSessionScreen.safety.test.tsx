@@ -61,10 +61,9 @@ describe('Stop', () => {
   test('works beneath a dialog', async () => {
     const { getActivity } = await renderArmedSession();
     await pressButton('End session');
-    const backdrop = screen.UNSAFE_getAllByProps({ 'aria-modal': true })[0]!;
-    await applyChange(() =>
-      fireEvent.press(within(backdrop).getByRole('button', { name: 'Stop' })),
-    );
+    // The screen behind a dialog is hidden from queries, so this Stop is the dialog's own.
+    expect(screen.queryByRole('button', { name: 'Armed' })).toBeNull();
+    await pressButton('Stop');
     expect(getActivity()).toBe('idle');
   });
 

@@ -1,9 +1,9 @@
 import type { Sample } from '@/domain/entities';
 import { POINT_OFFSETS, POINT_SIZE, type TraceFrame, type TraceSource } from '@/domain/liveTrace';
+import { ONSET_SPEED_MS } from '@/domain/motion';
 import { Store } from '@/services/Store';
 
 export const MAX_POINT_COUNT = 400;
-const REST_SPEED_MS = 0.2;
 /** Above walking and lifting speeds, so that one repetition of a set never replaces another. */
 const RUN_SPEED_MS = 2;
 
@@ -26,7 +26,7 @@ export class TraceBuffer implements TraceSource {
   private readonly maxima = createZeroSample();
   private distanceM = 0;
   private onsetTimeS: number | null = null;
-  /** The running values at the latest sample below `REST_SPEED_MS`. */
+  /** The running values at the latest sample below `ONSET_SPEED_MS`. */
   private lastRest: { timeS: number; distanceM: number; maxSpeedMs: number } | null = null;
   private frame: TraceFrame | null = null;
   private readonly revision = new Store(0);
@@ -108,13 +108,13 @@ export class TraceBuffer implements TraceSource {
    */
   private updateOnset(): void {
     const { latest, lastRest } = this;
-    if (latest.speedMs < REST_SPEED_MS) {
+    if (latest.speedMs < ONSET_SPEED_MS) {
       const { distanceM, maxima } = this;
       this.lastRest = { timeS: latest.timeS, distanceM, maxSpeedMs: maxima.speedMs };
       return;
     }
     if (!lastRest) return;
-    const isFirstMovement = lastRest.maxSpeedMs < REST_SPEED_MS;
+    const isFirstMovement = lastRest.maxSpeedMs < ONSET_SPEED_MS;
     if (isFirstMovement || latest.speedMs > Math.max(RUN_SPEED_MS, 2 * lastRest.maxSpeedMs)) {
       this.dropPointsBefore(lastRest.timeS);
       this.distanceM -= lastRest.distanceM;

@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { useColors } from '@/components/theme';
 import { ValueText } from '@/components/ValueText';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { formatRepLoad } from '@/domain/formatRepLoad';
+import { formatRepLoad } from '@/domain/historyText';
 import { MODE_LABELS } from '@/domain/labels';
 import type { RankingEntry, RankingMetric } from '@/domain/ranking';
 import { joinDetails } from '@/domain/text';

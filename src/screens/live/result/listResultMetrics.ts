@@ -1,9 +1,10 @@
 import { createMetric, type Metric } from '@/components/MetricGrid';
 import type { Rep, Sample } from '@/domain/entities';
-import { calculateRepetitions, calculateSpeedLossPct } from '@/domain/repetitions';
+import { calculateRepetitions } from '@/domain/repetitions';
 import { calculateSplits, SPLIT_SPACING } from '@/domain/splits';
 import { calculateTurnPhases } from '@/domain/turnPhases';
 import type { Units } from '@/domain/units';
+import { createSpeedLossMetric } from '@/screens/history/createSpeedLossMetric';
 
 function listSprintMetrics(rep: Rep, samples: Sample[], { distance, time }: Units): Metric[] {
   const finishM = rep.exerciseDistanceM;
@@ -30,11 +31,7 @@ function listStrengthMetrics(rep: Rep, samples: Sample[]): Metric[] {
   const repetitions = calculateRepetitions(samples, rep.direction);
   return [
     { label: 'Repetitions', value: repetitions.length > 0 ? String(repetitions.length) : null },
-    {
-      label: 'Speed loss',
-      value: calculateSpeedLossPct(repetitions)?.toFixed(0) ?? null,
-      unit: '%',
-    },
+    createSpeedLossMetric(repetitions),
   ];
 }
 
