@@ -13,6 +13,11 @@ export function formatDay(timestamp: Timestamp, now: number): string {
   return format(timestamp, isSameYear(timestamp, now) ? 'EEE d MMM' : 'EEE d MMM yyyy');
 }
 
+/** Returns "5 Jan 2027". */
+export function formatDate(date: Timestamp | number): string {
+  return format(date, 'd MMM yyyy');
+}
+
 export function formatTimeOfDay(timestamp: Timestamp): string {
   return format(timestamp, 'HH:mm');
 }

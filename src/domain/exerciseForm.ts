@@ -1,12 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import type { LoadingMethod } from './entities';
-import {
-  type ExerciseFields,
-  type ExerciseSelection,
-  isPercentagePreset,
-  resolveSelection,
-} from './exerciseRules';
+import { type ExerciseFields, type ExerciseSelection, resolveSelection } from './exerciseRules';
 import { FIELD_LIMITS } from './fieldLimits';
 import {
   createNumberSchema,
@@ -36,14 +31,14 @@ interface NumberField extends NumberFieldRules {
 }
 
 function getPresetRules(loadingMethod: LoadingMethod, units: Units): NumberFieldRules {
-  const isDecrement = loadingMethod === 'speedDecrement';
+  if (loadingMethod === 'speedDecrement') return { range: FIELD_LIMITS.targetDecrementPct };
   return {
-    range: isDecrement ? FIELD_LIMITS.targetDecrementPct : FIELD_LIMITS.presetValue,
-    unit: isPercentagePreset(loadingMethod) ? undefined : units.load,
+    range: FIELD_LIMITS.presetValue,
+    unit: loadingMethod === 'percentBW' ? undefined : units.load,
   };
 }
 
-function createGainUnit({ load, speed }: Units): NumberFieldRules['unit'] {
+export function createGainUnit({ load, speed }: Units): NumberFieldRules['unit'] {
   return {
     symbol: `${load.symbol} per ${speed.symbol}`,
     fromSi: (gain) => load.fromSi(gain) / speed.fromSi(1),

@@ -1,3 +1,4 @@
+import { isEqual, omit } from 'es-toolkit';
 import {
   type Category,
   type Direction,
@@ -8,6 +9,7 @@ import {
   type Mode,
   type SyncedRecord,
 } from './entities';
+import { canProfilePrescribe } from './load';
 
 export type ExerciseFields = Omit<Exercise, keyof SyncedRecord>;
 
@@ -37,16 +39,11 @@ export function listDirections(category: Category, mode: Mode): Options<Directio
   return category === 'changeOfDirection' ? DIRECTIONS : ['away'];
 }
 
-/** A speed decrement needs a profile, which describes only resisted straight sprints. */
 export function listLoadingMethods(category: Category, mode: Mode): Options<LoadingMethod> {
   if (mode === 'variable') return ['variable'];
-  return category === 'sprint' && mode === 'resisted'
+  return canProfilePrescribe({ category, mode })
     ? ['fixedKg', 'percentBW', 'speedDecrement']
     : ['fixedKg', 'percentBW'];
-}
-
-export function isPercentagePreset(loadingMethod: LoadingMethod): boolean {
-  return loadingMethod === 'percentBW' || loadingMethod === 'speedDecrement';
 }
 
 function selectOption<T>(options: Options<T>, value: T): T {
@@ -65,4 +62,16 @@ export function resolveSelection(selection: ExerciseSelection): ExerciseSelectio
     direction: selectOption(listDirections(category, mode), selection.direction),
     loadingMethod: selectOption(listLoadingMethods(category, mode), selection.loadingMethod),
   };
+}
+
+/**
+ * Returns only the edited part, so that saving keeps a pulled edit of the other part. The settings
+ * are one part: merged field by field, a percentage could end up as kilograms.
+ */
+export function getExerciseChanges(
+  exercise: Exercise,
+  { name, ...settings }: ExerciseFields,
+): Partial<ExerciseFields> {
+  const hasSameSettings = isEqual(settings, omit(exercise, ['id', 'updatedAt', 'name']));
+  return { ...(name !== exercise.name && { name }), ...(!hasSameSettings && settings) };
 }

@@ -1,8 +1,7 @@
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import type { Mode } from './entities';
-import { getNumberFields } from './exerciseForm';
-import { DEFAULT_EXERCISE } from './exercisePresets';
+import { createGainUnit } from './exerciseForm';
 import { FIELD_LIMITS, type NumberRange } from './fieldLimits';
 import { createNumberSchema, formatFieldNumber, type NumberFieldRules } from './fieldSchemas';
 import type { VariableCurve } from './load';
@@ -29,10 +28,6 @@ interface LoadSettings {
   speedLimitMs: number | null;
   variableCurve: VariableCurve | null;
   machines: Pick<MachineSummary, 'limits'>[];
-}
-
-function getGainUnit(units: Units): NumberFieldRules['unit'] {
-  return getNumberFields(DEFAULT_EXERCISE, units).variableGainKgPerMps.unit;
 }
 
 /** Returns the values that a coach can type during a session in `settings.mode`. */
@@ -72,7 +67,7 @@ export function listLoadFields(settings: LoadSettings, units: Units): LoadField[
       label: 'Load change',
       hint: 'Negative gets lighter as speed rises.',
       value: variableCurve?.gainKgPerMps ?? null,
-      unit: getGainUnit(units),
+      unit: createGainUnit(units),
       range: FIELD_LIMITS.variableGainKgPerMps,
     },
   ]);
@@ -109,7 +104,7 @@ export function createLoadFormSchema(
 /** Returns "At 3.00 m/s, -1 kg per m/s": where the base load applies, and how it changes. */
 export function formatVariableCurve(curve: VariableCurve, units: Units): string {
   const { load, speed } = units;
-  const gain = formatFieldNumber(curve.gainKgPerMps, getGainUnit(units));
+  const gain = formatFieldNumber(curve.gainKgPerMps, createGainUnit(units));
   const signedGain = curve.gainKgPerMps > 0 ? `+${gain}` : gain;
   return `At ${speed.formatValue(curve.thresholdSpeedMs)}, ${signedGain} ${load.symbol} per ${speed.symbol}`;
 }

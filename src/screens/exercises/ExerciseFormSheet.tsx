@@ -15,14 +15,21 @@ import {
   parseValidNumbers,
 } from '@/domain/exerciseForm';
 import { DEFAULT_EXERCISE } from '@/domain/exercisePresets';
-import { type ExerciseFields, isPercentagePreset } from '@/domain/exerciseRules';
-import { roundLoad } from '@/domain/load';
+import { type ExerciseFields, getExerciseChanges } from '@/domain/exerciseRules';
+import { isLoadReversed, roundLoad } from '@/domain/load';
 import { formatSynchroLoad } from '@/domain/loadText';
 import type { Units } from '@/domain/units';
 import { useUnits } from '@/hooks/useUnits';
 import { ExerciseNumberFields } from './ExerciseNumberFields';
 import { ExerciseSelectionFields } from './ExerciseSelectionFields';
 import { VariableLoadChart } from './VariableLoadChart';
+
+const REVERSAL_CONFIRMATION = {
+  title: 'Clear athletes’ targets?',
+  message:
+    'A load never carries over between resisting and assisting, so any targets for this exercise are cleared.',
+  confirmLabel: 'Save and clear targets',
+};
 
 interface ExerciseFormSheetProps {
   /** The exercise to edit. Without it the sheet creates one. */
@@ -35,8 +42,9 @@ interface ExerciseFormSheetProps {
 
 function describeSynchro(values: ExerciseFormValues, units: Units): string {
   const { presetValue } = parseValidNumbers(values, units);
+  if (values.loadingMethod === 'speedDecrement') return 'Machines A and B share the load.';
   if (!values.synchro || presetValue === null) return 'Machines A and B each apply the load.';
-  return isPercentagePreset(values.loadingMethod)
+  return values.loadingMethod === 'percentBW'
     ? `${presetValue}% each, ${2 * presetValue}% total`
     : formatSynchroLoad(roundLoad(presetValue), units);
 }
@@ -59,7 +67,9 @@ export function ExerciseFormSheet({
 
   async function saveExercise(fields: ExerciseFields): Promise<void> {
     if (exercise) {
-      await exercises.updateExercise(exercise.id, fields);
+      const isReversed = isLoadReversed(exercise.mode, fields.mode);
+      if (isReversed && !(await requestConfirmation(REVERSAL_CONFIRMATION))) return;
+      await exercises.updateExercise(exercise.id, getExerciseChanges(exercise, fields));
     } else {
       const createdExercise = await exercises.createExercise(fields);
       onCreated?.(createdExercise);

@@ -4,8 +4,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Flex';
 import { SearchField } from '@/components/forms/SearchField';
 import type { Exercise } from '@/domain/entities';
+import { filterBySearchText } from '@/domain/filterBySearchText';
 import { CATEGORY_LABELS, MODE_LABELS } from '@/domain/labels';
-import { createSearchKey } from '@/domain/text';
 import { ExerciseCard } from './ExerciseCard';
 
 interface ExerciseGridProps {
@@ -14,17 +14,13 @@ interface ExerciseGridProps {
   onDuplicate: (exercise: Exercise) => void;
 }
 
-function filterExercises(exercises: Exercise[], searchText: string): Exercise[] {
-  const words = createSearchKey(searchText).split(' ');
-  return exercises.filter(({ name, category, mode }) => {
-    const key = createSearchKey(`${name} ${CATEGORY_LABELS[category]} ${MODE_LABELS[mode]}`);
-    return words.every((word) => key.includes(word));
-  });
+function getSearchableText({ name, category, mode }: Exercise): string {
+  return `${name} ${CATEGORY_LABELS[category]} ${MODE_LABELS[mode]}`;
 }
 
 export function ExerciseGrid({ exercises, onEdit, onDuplicate }: ExerciseGridProps): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const matches = filterExercises(exercises, searchText);
+  const matches = filterBySearchText(exercises, searchText, getSearchableText);
   return (
     <Column flex={1} gap="md">
       <SearchField label="Search exercises" value={searchText} onChangeText={setSearchText} />

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { Platform } from 'react-native';
 import { FormTextField } from '@/components/forms/FormTextField';
 import type { TextFieldProps } from '@/components/forms/TextField';
+import { SIGNED_NUMBER_KEYBOARD } from '@/constants/keyboards';
 import type { LoadingMethod } from '@/domain/entities';
 import {
   type ExerciseFormValues,
@@ -65,8 +65,7 @@ export function ExerciseNumberFields({ control, selection }: ExerciseNumberField
       {renderField('variableGainKgPerMps', {
         label: 'Load change',
         hint: 'Negative gets lighter as speed rises.',
-        // The decimal pad has no minus sign.
-        keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+        keyboardType: SIGNED_NUMBER_KEYBOARD,
       })}
     </FieldGrid>
   );

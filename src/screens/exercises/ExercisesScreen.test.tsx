@@ -1,4 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { buildExercise } from '@tests/support/factories';
 import { renderApp } from '@tests/support/renderApp';
 import {
   applyChange,
@@ -16,13 +19,15 @@ async function renderLibrary(firstButtonName: 'Create exercise' | 'Add a starter
     (await app.repositories.exercises.listExercises()).find((exercise) => exercise.name === name);
 }
 
-async function selectOption(label: string, value: string) {
-  // Only iOS has a row that expands the picker.
-  const row = screen.queryByRole('button', { name: new RegExp(`^${label}, `) });
-  if (row) await applyChange(() => fireEvent.press(row));
-  await applyChange(() =>
-    fireEvent(screen.UNSAFE_getAllByProps({ prompt: label })[0]!, 'valueChange', value),
-  );
+async function selectOption(label: string, optionLabel: string) {
+  if (Platform.OS === 'ios') {
+    await pressButton(new RegExp(`^${label}, `));
+    return pressControl('radio', optionLabel);
+  }
+  const picker = screen.UNSAFE_getAllByProps({ prompt: label })[0]!;
+  const items: ReactElement<{ label: string; value: string }>[] = picker.props.children;
+  const item = items.find(({ props }) => props.label === optionLabel)!;
+  await applyChange(() => fireEvent(picker, 'valueChange', item.props.value));
 }
 
 describe('the editor', () => {
@@ -30,8 +35,8 @@ describe('the editor', () => {
     const findExercise = await renderLibrary('Create exercise');
 
     await fillField('Name', 'Leg press');
-    await selectOption('Machine', 'strength');
-    await selectOption('Mode', 'isokinetic');
+    await selectOption('Machine', 'Strength machine');
+    await selectOption('Mode', 'Isokinetic');
     await fillField('Reps per set', '5');
     await fillField('Speed limit', '0,4');
     await pressButton('Save');
@@ -48,7 +53,7 @@ describe('the editor', () => {
   test('hides the fields that do not apply', async () => {
     await renderLibrary('Create exercise');
 
-    await selectOption('Machine', 'strength');
+    await selectOption('Machine', 'Strength machine');
 
     expect(screen.queryByLabelText('Distance')).toBeNull();
     expect(screen.queryByLabelText('Speed limit')).toBeNull();
@@ -58,7 +63,7 @@ describe('the editor', () => {
     const findExercise = await renderLibrary('Create exercise');
 
     await fillField('Name', 'Overspeed');
-    await selectOption('Mode', 'assisted');
+    await selectOption('Mode', 'Assisted');
     await fillField('Load', '4');
     await pressButton('Save');
 
@@ -69,11 +74,46 @@ describe('the editor', () => {
   test('shows the load per machine and in total for synchro', async () => {
     await renderLibrary('Create exercise');
 
-    await selectOption('Loading method', 'fixedKg');
+    await selectOption('Loading method', 'Fixed load');
     await fillField('Load', '8');
     await pressControl('switch', /Synchro/);
 
     expect(screen.getByText('8.0 kg each, 16.0 kg total')).toBeVisible();
+  });
+
+  test('says that a synchro pair shares a decrement load', async () => {
+    await renderLibrary('Create exercise');
+
+    await selectOption('Loading method', 'Speed decrement');
+
+    expect(screen.getByText('Machines A and B share the load.')).toBeVisible();
+  });
+
+  test('turns resistance into assistance only after a confirmation', async () => {
+    const findExercise = await renderLibrary('Add a starter set');
+    await pressButton(/^Heavy 15 m,/);
+    await selectOption('Mode', 'Assisted');
+    await fillField('Load', '3');
+    await fillField('Speed limit', '9');
+
+    await pressButton('Save');
+    expect((await findExercise('Heavy 15 m'))?.mode).toBe('resisted');
+    await pressButton('Save and clear targets');
+
+    expect((await findExercise('Heavy 15 m'))?.mode).toBe('assisted');
+  });
+
+  test('keeps a load that changed elsewhere during a rename', async () => {
+    const { exercises } = (await renderApp()).repositories;
+    const { id } = await applyChange(() => exercises.createExercise(buildExercise()));
+    await openTab('Exercises');
+    await pressButton(/^Resisted 30 m,/);
+    await applyChange(() => exercises.updateExercise(id, { presetValue: 15 }));
+
+    await fillField('Name', 'Sled');
+    await pressButton('Save');
+
+    expect(await exercises.listExercises()).toMatchObject([{ name: 'Sled', presetValue: 15 }]);
   });
 
   test('draws the variable load curve', async () => {
@@ -88,7 +128,7 @@ describe('the editor', () => {
   test('asks before discarding a changed picker', async () => {
     await renderLibrary('Create exercise');
 
-    await selectOption('Type', 'changeOfDirection');
+    await selectOption('Type', 'Change of direction');
     await pressButton('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeVisible();

@@ -51,7 +51,7 @@ export function ExercisesScreen(): ReactNode {
               <EmptyState
                 icon="barbell"
                 title="Build your library"
-                message="An exercise holds its mode, load and distance, so the machine is ready in one tap."
+                message="Save a mode, load and distance once, then set up the machine in one tap."
               >
                 <Button {...createAction} />
                 <Button

@@ -8,6 +8,7 @@ import { useSizeClass } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
 import { isRepInProgress } from '@/domain/controlStatus';
 import type { ProfileDraft } from '@/domain/profileDraft';
+import { PEAK_POWER_DECREMENT_PCT } from '@/domain/trainingZone';
 import { ResponsiveColumns } from '@/screens/athletes/ResponsiveColumns';
 import { ControlBanners } from '@/screens/control/ControlBanners';
 import { ControlBar } from '@/screens/control/ControlBar';
@@ -16,7 +17,7 @@ import { useSessionState } from '@/screens/control/SessionContext';
 import { ResultCard } from '@/screens/live/result/ResultCard';
 import { FitCard } from './FitCard';
 import { FitWarnings } from './FitWarnings';
-import { DEFAULT_DECREMENT_PCT, PrescriptionCard } from './PrescriptionCard';
+import { PrescriptionCard } from './PrescriptionCard';
 import { ProfileBuilderHeader } from './ProfileBuilderHeader';
 import { RestStatus } from './RestStatus';
 import { RunsCard } from './RunsCard';
@@ -30,7 +31,7 @@ interface AthleteProfileBuilderProps {
 export function AthleteProfileBuilder({ builder, draft }: AthleteProfileBuilderProps): ReactNode {
   const sizeClass = useSizeClass();
   const isRunning = useSessionState(({ focusedLane }) => isRepInProgress(focusedLane.status));
-  const [decrementPct, setDecrementPct] = useState(DEFAULT_DECREMENT_PCT);
+  const [decrementPct, setDecrementPct] = useState(PEAK_POWER_DECREMENT_PCT);
 
   const runsCard = <RunsCard builder={builder} draft={draft} />;
   const prescriptionCard = (

@@ -52,7 +52,7 @@ export function FitCard({ fit, points, decrementPct, comparedProfile }: FitCardP
           prescription={
             l0 === null ? null : { decrementPct, loadKg: calculateDecrementLoad(l0, decrementPct) }
           }
-          earlierProfiles={comparedProfile && [comparedProfile]}
+          comparedProfile={comparedProfile}
           units={units}
         />
       </View>

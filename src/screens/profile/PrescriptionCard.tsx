@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { Row } from '@/components/Flex';
+import { Column, Row } from '@/components/Flex';
 import { useColors } from '@/components/theme';
 import { ValueText } from '@/components/ValueText';
 import { SIZES } from '@/constants/layout';
@@ -14,7 +14,6 @@ import { calculateDecrementLoad } from '@/domain/load';
 import { getTrainingZoneLabel } from '@/domain/trainingZone';
 import { useUnits } from '@/hooks/useUnits';
 
-export const DEFAULT_DECREMENT_PCT = 50;
 const DECREMENT_STEP_PCT = 5;
 
 interface PrescriptionCardProps {
@@ -61,36 +60,38 @@ export function PrescriptionCard({
           to run {speed.formatValue(fit.v0 * (1 - decrementPct / 100))}
         </AppText>
       </Row>
-      <Row justify="space-between">
-        <AppText variant="detail" color="secondaryText">
-          Speed decrement
-        </AppText>
-        <AppText isNumeric variant="detail" weight="bold">
-          {decrementPct}%
-        </AppText>
-      </Row>
-      <Slider
-        tapToSeek
-        accessibilityLabel="Speed decrement"
-        accessibilityValue={{ min, max, now: decrementPct, text: `${decrementPct}%` }}
-        minimumValue={min}
-        maximumValue={max}
-        step={DECREMENT_STEP_PCT}
-        value={decrementPct}
-        onValueChange={onChange}
-        minimumTrackTintColor={colors.speed}
-        maximumTrackTintColor={colors.primaryTint}
-        thumbTintColor={colors.speed}
-        thumbSize={28}
-        style={styles.slider}
-      />
-      <Row aria-hidden justify="space-between">
-        {[min, max].map((limitPct) => (
-          <AppText key={limitPct} variant="caption" color="secondaryText">
-            {limitPct}%
+      <Column>
+        <Row justify="space-between">
+          <AppText variant="detail" color="secondaryText">
+            Speed decrement
           </AppText>
-        ))}
-      </Row>
+          <AppText isNumeric variant="detail" weight="bold">
+            {decrementPct}%
+          </AppText>
+        </Row>
+        <Slider
+          tapToSeek
+          accessibilityLabel="Speed decrement"
+          accessibilityValue={{ min, max, now: decrementPct, text: `${decrementPct}%` }}
+          minimumValue={min}
+          maximumValue={max}
+          step={DECREMENT_STEP_PCT}
+          value={decrementPct}
+          onValueChange={onChange}
+          minimumTrackTintColor={colors.speed}
+          maximumTrackTintColor={colors.primaryTint}
+          thumbTintColor={colors.speed}
+          thumbSize={28}
+          style={styles.slider}
+        />
+        <Row aria-hidden justify="space-between">
+          {[min, max].map((limitPct) => (
+            <AppText key={limitPct} variant="caption" color="secondaryText">
+              {limitPct}%
+            </AppText>
+          ))}
+        </Row>
+      </Column>
     </Card>
   );
 }

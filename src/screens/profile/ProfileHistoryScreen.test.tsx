@@ -38,7 +38,7 @@ test('overlays an earlier profile and the latest', async () => {
 
   expect(screen.UNSAFE_getAllByType(ProfileChart).at(-1)?.props).toMatchObject({
     fit: { id: earlierProfile.id },
-    earlierProfiles: [{ id: latestProfile.id }],
+    comparedProfile: { id: latestProfile.id },
   });
 });
 

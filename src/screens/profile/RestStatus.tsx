@@ -4,8 +4,9 @@ import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { useSizeClass } from '@/components/theme';
-import { formatDay, formatElapsedTime, formatTimeOfDay } from '@/domain/dates';
+import { formatElapsedTime } from '@/domain/dates';
 import type { Timestamp } from '@/domain/entities';
+import { formatDayAndTime } from '@/domain/historyText';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useSessionState } from '@/screens/control/SessionContext';
 import { isFocusedLaneRecording } from '@/screens/live/selectors';
@@ -15,7 +16,7 @@ function describeRest(lastRunAt: Timestamp | undefined, now: number): string {
   const restMillis = now - Date.parse(lastRunAt);
   return restMillis < millisecondsInHour
     ? `Rested ${formatElapsedTime(restMillis)}`
-    : `Last run: ${formatDay(lastRunAt, now)}, ${formatTimeOfDay(lastRunAt)}`;
+    : `Last run: ${formatDayAndTime(lastRunAt, now)}`;
 }
 
 /** The time since the session's last run. */

@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -11,11 +10,13 @@ import { useAction } from '@/components/useAction';
 import { ValueTable } from '@/components/ValueTable';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
 import type { ProfileListItem } from '@/database/repositories/ProfileRepository';
+import { formatDate } from '@/domain/dates';
+import { PEAK_POWER_DECREMENT_PCT } from '@/domain/trainingZone';
 import { useUnits } from '@/hooks/useUnits';
 import { ResponsiveColumns } from '@/screens/athletes/ResponsiveColumns';
 import { FitCard } from './FitCard';
 import { FitWarnings } from './FitWarnings';
-import { DEFAULT_DECREMENT_PCT, PrescriptionCard } from './PrescriptionCard';
+import { PrescriptionCard } from './PrescriptionCard';
 
 interface SavedProfileProps {
   profile: ProfileListItem;
@@ -26,13 +27,13 @@ export function SavedProfile({ profile, latestProfile }: SavedProfileProps): Rea
   const { repositories } = useCoachServices();
   const { load, speed } = useUnits();
   const requestConfirmation = useConfirmation();
-  const [decrementPct, setDecrementPct] = useState(DEFAULT_DECREMENT_PCT);
+  const [decrementPct, setDecrementPct] = useState(PEAK_POWER_DECREMENT_PCT);
   const [isOverlayEnabled, setIsOverlayEnabled] = useState(true);
   const isLatest = profile.id === latestProfile.id;
 
   const deleteProfile = useAction('Couldn’t delete the profile', async () => {
     const isConfirmed = await requestConfirmation({
-      title: `Delete the profile of ${format(profile.createdAt, 'd MMM yyyy')}?`,
+      title: `Delete the profile of ${formatDate(profile.createdAt)}?`,
       message: `${isLatest ? 'It will no longer prescribe loads.' : 'It leaves the progression chart.'} Its runs stay in the session history.`,
       confirmLabel: 'Delete',
       isDestructive: true,

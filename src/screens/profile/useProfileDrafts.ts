@@ -71,7 +71,7 @@ export function useProfileDrafts(initialChoices: RunChoices): ProfileDrafts {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  const save = useAction('Couldn’t save. No run was lost.', async () => {
+  const saveProfiles = useAction('Couldn’t save. No run was lost.', async () => {
     const unfinishedCount = drafts.length - readyDrafts.length;
     const countText = formatCount(readyDrafts.length, 'profile');
     const isConfirmed =
@@ -86,7 +86,7 @@ export function useProfileDrafts(initialChoices: RunChoices): ProfileDrafts {
     showToast(drafts.length === 1 ? 'Profile saved' : `${countText} saved`);
   });
 
-  const discard = useAction('Couldn’t end the test', async () => {
+  const discardProfiles = useAction('Couldn’t end the test', async () => {
     const isConfirmed = await requestConfirmation({
       title: 'End without saving?',
       message: 'The runs stay in the session history, but can no longer become a profile.',
@@ -100,9 +100,9 @@ export function useProfileDrafts(initialChoices: RunChoices): ProfileDrafts {
     drafts,
     readyCount: readyDrafts.length,
     canSave: readyDrafts.length > 0 && !isAnyLaneBusy,
-    isSaving: save.isRunning,
+    isSaving: saveProfiles.isRunning,
     setRunIncluded,
-    saveProfiles: save.run,
-    discardProfiles: discard.run,
+    saveProfiles: saveProfiles.run,
+    discardProfiles: discardProfiles.run,
   };
 }

@@ -7,13 +7,16 @@ import { useAppServices } from '@/contexts/AppServicesContext';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
 import type { RosterAthlete } from '@/domain/rosterRows';
 import { formatCount } from '@/domain/text';
-import { useStackNavigation } from '@/screens/routes';
 import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 
-export function RosterImportButton({ athletes }: { athletes: RosterAthlete[] }): ReactNode {
+interface RosterImportButtonProps {
+  athletes: RosterAthlete[];
+  onImported: () => void;
+}
+
+export function RosterImportButton({ athletes, onImported }: RosterImportButtonProps): ReactNode {
   const { clock } = useAppServices();
   const { repositories } = useCoachServices();
-  const navigation = useStackNavigation();
   const [progressPct, setProgressPct] = useState(0);
   const countText = formatCount(athletes.length, 'athlete');
 
@@ -24,7 +27,7 @@ export function RosterImportButton({ athletes }: { athletes: RosterAthlete[] }):
       if (writtenCount < athletes.length) await yieldToEventLoop(clock);
     });
     showToast(`Imported ${countText}`);
-    if (navigation.isFocused()) navigation.goBack();
+    onImported();
   });
 
   return (

@@ -37,6 +37,15 @@ test('lists an invalid row and offers to import the others', async () => {
   expect(screen.getByRole('button', { name: 'Import 1 athlete' })).toBeEnabled();
 });
 
+test('returns from the preview to the pasted cells with Back', async () => {
+  await renderImport();
+  await previewCells('Name\nJo');
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Pasted cells')).toHaveDisplayValue('Name\nJo');
+});
+
 test('leaves a stored athlete unselected', async () => {
   const app = await renderImport();
   await applyChange(() => app.repositories.athletes.createAthlete(buildAthlete({ name: 'Jo' })));

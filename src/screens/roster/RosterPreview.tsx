@@ -1,6 +1,7 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { partition } from 'es-toolkit';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -13,6 +14,7 @@ import { SIZES, SPACING } from '@/constants/layout';
 import { findDuplicates, type RosterError } from '@/domain/roster';
 import type { RosterAthlete } from '@/domain/rosterRows';
 import { useAthletes } from '@/hooks/athleteQueries';
+import { useStackNavigation } from '@/screens/routes';
 import { RosterImportButton } from './RosterImportButton';
 import { RosterAthleteRow, RosterErrorRow } from './RosterRows';
 import { RosterSummary, type RosterSummaryProps } from './RosterSummary';
@@ -44,6 +46,14 @@ export function RosterPreview({
     ...partition(athletes, ({ rowNumber }) => duplicates.has(rowNumber)).flat(),
   ];
 
+  const navigation = useStackNavigation();
+  const [isImported, setIsImported] = useState(false);
+  // Back returns to the source step, which still holds the pasted cells.
+  usePreventRemove(!isImported, onCancel);
+  useEffect(() => {
+    if (isImported) navigation.goBack();
+  }, [isImported, navigation]);
+
   function renderRow(row: RosterAthlete | RosterError): ReactNode {
     if ('message' in row) return <RosterErrorRow error={row} />;
     return (
@@ -59,7 +69,10 @@ export function RosterPreview({
   const footer = (
     <Row gap="md" style={styles.column}>
       <Button label="Cancel" variant="neutral" onPress={onCancel} />
-      <RosterImportButton athletes={storedAthletes ? athletes.filter(isSelected) : []} />
+      <RosterImportButton
+        athletes={storedAthletes ? athletes.filter(isSelected) : []}
+        onImported={() => setIsImported(true)}
+      />
     </Row>
   );
 

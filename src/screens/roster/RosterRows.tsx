@@ -6,6 +6,7 @@ import { Column, Row } from '@/components/Flex';
 import { CheckboxRow } from '@/components/forms/CheckboxRow';
 import { RoundIcon } from '@/components/RoundIcon';
 import { SPACING } from '@/constants/layout';
+import { formatBodyMass } from '@/domain/athleteText';
 import type { DuplicateSource, RosterError } from '@/domain/roster';
 import type { RosterAthlete } from '@/domain/rosterRows';
 import { joinDetails } from '@/domain/text';
@@ -29,14 +30,14 @@ export function RosterAthleteRow({
   onChange,
 }: RosterAthleteRowProps): ReactNode {
   const units = useUnits();
-  const { name, bodyMassKg, heightCm, birthYear } = athlete;
+  const { name, heightCm, birthYear } = athlete;
   return (
     <CheckboxRow
       leading={duplicateSource ? <RoundIcon name="copy" tone="warning" /> : <Avatar name={name} />}
       title={name}
       subtitle={joinDetails([
         duplicateSource && describeDuplicate(duplicateSource),
-        bodyMassKg === null ? 'No body mass' : units.bodyMass.formatValue(bodyMassKg),
+        formatBodyMass(athlete, units),
         heightCm !== null && units.height.formatValue(heightCm),
         birthYear !== null && `Born ${birthYear}`,
         ...athlete.groupNames,

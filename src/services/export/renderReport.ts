@@ -1,10 +1,12 @@
-import { format } from 'date-fns';
 import { escape } from 'es-toolkit';
 import type { ProfileListItem } from '@/database/repositories/ProfileRepository';
-import type { Athlete, Rep, Timestamp } from '@/domain/entities';
+import { formatDate } from '@/domain/dates';
+import type { Athlete, Rep } from '@/domain/entities';
+import { formatRepLoad } from '@/domain/formatRepLoad';
 import { MODE_LABELS } from '@/domain/labels';
 import { calculateDecrementLoad } from '@/domain/load';
 import { getInitials, joinDetails } from '@/domain/text';
+import { PEAK_POWER_DECREMENT_PCT } from '@/domain/trainingZone';
 import type { Unit } from '@/domain/units';
 import { renderProfileChart, renderProgressionCharts } from './reportCharts';
 import { renderStyles, type ReportTheme } from './reportStyles';
@@ -19,10 +21,6 @@ interface Report {
   /** Newest first. */
   bests: Rep[];
   now: number;
-}
-
-function formatDate(date: Timestamp | number): string {
-  return format(date, 'd MMM yyyy');
 }
 
 function renderCard(title: string, contentHtml: string): string {
@@ -56,13 +54,14 @@ function renderProfiles(profiles: ProfileListItem[], theme: ReportTheme): string
     return `<div class="row">${renderCard('Latest profile', '<small>No profile yet.</small>')}</div>`;
   }
   const { speed, load, slope } = theme.units;
-  const powerLoadKg = latest.l0 === null ? null : calculateDecrementLoad(latest.l0, 50);
+  const powerLoadKg =
+    latest.l0 === null ? null : calculateDecrementLoad(latest.l0, PEAK_POWER_DECREMENT_PCT);
   const caption = `<small>${formatDate(latest.createdAt)} · R² ${latest.r2.toFixed(3)}</small>`;
   const warning = '<p class="warning">A run in the latest profile was corrected afterwards.</p>';
   return `<div class="row metrics">
       ${renderMetric('Max speed v0', latest.v0, speed)}
       ${renderMetric('Zero-speed load L0', latest.l0, load)}
-      ${renderMetric('Load at 50% decrement', powerLoadKg, load)}
+      ${renderMetric(`Load at ${PEAK_POWER_DECREMENT_PCT}% decrement`, powerLoadKg, load)}
       ${renderMetric('Slope', latest.slope, slope)}
     </div>
     ${latest.hasCorrectedRep ? warning : ''}
@@ -79,7 +78,7 @@ function renderBests(bests: Rep[], { units }: ReportTheme): string {
     const cells = [
       escape(rep.exerciseName),
       MODE_LABELS[rep.mode],
-      `${rep.machineIds.length > 1 ? '2 × ' : ''}${units.load.formatValue(rep.loadKg)}`,
+      formatRepLoad(rep, units),
       units.power.formatValue(rep.peakPowerW),
       `<b>${units.speed.formatValue(rep.peakSpeedMs)}</b>`,
       formatDate(rep.recordedAt),
