@@ -1,4 +1,10 @@
-import { concatTraces, createLegTrace, createRestTrace, negateSpeeds } from '@tests/support/traces';
+import {
+  concatTraces,
+  createLegTrace,
+  createRestTrace,
+  createTrace,
+  negateSpeeds,
+} from '@tests/support/traces';
 import { calculateTurnPhases } from './turnPhases';
 
 const entry = concatTraces(createRestTrace(1), createLegTrace(10, 3));
@@ -42,4 +48,12 @@ it('has no exit values when the recording ends before the start line', () => {
 
 it('has no phases when the athlete stops without turning', () => {
   expect(calculateTurnPhases(concatTraces(entry, createRestTrace(2)), 'away')).toBeNull();
+});
+
+it('has no phases when braking falls between two samples', () => {
+  const sparseSamples = createTrace((timeS) => (timeS < 1 ? 1 : -5), {
+    durationS: 2,
+    sampleRateHz: 2,
+  });
+  expect(calculateTurnPhases(sparseSamples, 'away')).toBeNull();
 });

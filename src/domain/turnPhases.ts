@@ -36,12 +36,16 @@ export function calculateTurnPhases(
   const brakingIndex = filteredSpeeds.indexOf(entryPeakSpeedMs);
   const entryTimeS = turnIndex * intervalS;
   const returnTimeS = findReturnTime(motion);
+  const exitTimeS = returnTimeS === null ? null : returnTimeS - entryTimeS;
+  const brakingDistanceM = (positions[turnIndex] ?? 0) - (positions[brakingIndex] ?? 0);
+  // A trace with too few samples around the turn cannot locate it.
+  if (brakingDistanceM <= 0 || (exitTimeS !== null && exitTimeS <= 0)) return null;
   return {
     entryTimeS,
     entryPeakSpeedMs,
     brakingTimeS: (turnIndex - brakingIndex) * intervalS,
-    brakingDistanceM: (positions[turnIndex] ?? 0) - (positions[brakingIndex] ?? 0),
-    exitTimeS: returnTimeS === null ? null : returnTimeS - entryTimeS,
+    brakingDistanceM,
+    exitTimeS,
     exitPeakSpeedMs: returnTimeS === null ? null : exitPeakSpeedMs,
   };
 }

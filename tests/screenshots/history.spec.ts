@@ -23,7 +23,8 @@ async function openDemoSessions(page: Page, coach) {
 /** Captures `name` on a phone, scrolled to the element with `text`. */
 async function capturePhoneSection(page: Page, name: string, text: string) {
   await page.setViewportSize(WINDOW_SIZES['small-phone']);
-  await expect(getButton(page, 'Correct rep')).not.toContainText('Correct rep');
+  // The phone layout is in place once the action is an icon without text.
+  await expect(getButton(page, 'Trend')).not.toContainText('Trend');
   await getText(page, text).evaluate((element) => element.scrollIntoView());
   await captureScreen(page, name, ['small-phone']);
   await page.setViewportSize(WINDOW_SIZES.tablet);
