@@ -2,7 +2,7 @@ import { escape } from 'es-toolkit';
 import type { ProfileListItem } from '@/database/repositories/ProfileRepository';
 import { formatDate } from '@/domain/dates';
 import type { Athlete, Rep } from '@/domain/entities';
-import { formatRepLoad } from '@/domain/formatRepLoad';
+import { formatRepLoad } from '@/domain/historyText';
 import { MODE_LABELS } from '@/domain/labels';
 import { calculateDecrementLoad } from '@/domain/load';
 import { getInitials, joinDetails } from '@/domain/text';
