@@ -126,7 +126,8 @@ export const reps = sqliteTable(
   (table) => [
     index('reps_by_time').on(table.recordedAt),
     index('reps_by_session').on(table.sessionId, table.recordedAt),
-    index('reps_by_athlete').on(table.athleteId, table.recordedAt),
+    // With `sessionId`, this index alone lists the sessions of an athlete.
+    index('reps_by_athlete').on(table.athleteId, table.recordedAt, table.sessionId),
     index('valid_reps_by_speed')
       .on(table.athleteId, table.exerciseId, desc(table.peakSpeedMs), table.recordedAt)
       .where(sql`status = 'valid'`),

@@ -94,7 +94,7 @@ CREATE TABLE `reps` (
 --> statement-breakpoint
 CREATE INDEX `reps_by_time` ON `reps` (`recorded_at`);--> statement-breakpoint
 CREATE INDEX `reps_by_session` ON `reps` (`session_id`,`recorded_at`);--> statement-breakpoint
-CREATE INDEX `reps_by_athlete` ON `reps` (`athlete_id`,`recorded_at`);--> statement-breakpoint
+CREATE INDEX `reps_by_athlete` ON `reps` (`athlete_id`,`recorded_at`,`session_id`);--> statement-breakpoint
 CREATE INDEX `valid_reps_by_speed` ON `reps` (`athlete_id`,`exercise_id`,"peak_speed_ms" desc,`recorded_at`) WHERE status = 'valid';--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,

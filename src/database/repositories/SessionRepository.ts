@@ -1,16 +1,4 @@
-import {
-  and,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  inArray,
-  max,
-  ne,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, count, desc, eq, inArray, max, ne, or, type SQL, sql } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import { IS_VALID_REP, isOneOf } from '@/database/conditions';
 import { createPage, type Page, type PageRequest } from '@/database/paging';
@@ -89,19 +77,24 @@ export class SessionRepository extends Repository {
   ): Promise<SessionSummary[]> {
     const sessionIds = pageSessions.map(({ id }) => id);
     const isInScope = athleteId === undefined ? undefined : eq(reps.athleteId, athleteId);
-    const rows = await this.query
+    const totals = this.query
       .select({
-        repCount: count(),
-        exerciseNames: sql`json_group_array(distinct ${reps.exerciseName})`.mapWith(
-          (json: string) => JSON.parse(json) as string[],
-        ),
+        repCount: count().as('rep_count'),
+        exerciseNames: sql`json_group_array(distinct ${reps.exerciseName})`
+          .mapWith((json: string) => JSON.parse(json) as string[])
+          .as('exercise_names'),
         // With max() in a query, SQLite takes the unaggregated columns from the maximal row.
-        bestSpeedMs: max(reps.peakSpeedMs),
-        bestRep: getTableColumns(reps),
+        bestSpeedMs: max(reps.peakSpeedMs).as('best_speed_ms'),
+        bestRepId: reps.id,
       })
       .from(reps)
       .where(and(isOneOf(reps.sessionId, sessionIds), IS_VALID_REP, isInScope))
-      .groupBy(reps.sessionId);
+      .groupBy(reps.sessionId)
+      .as('totals');
+    const rows = await this.query
+      .select({ repCount: totals.repCount, exerciseNames: totals.exerciseNames, bestRep: reps })
+      .from(totals)
+      .innerJoin(reps, eq(reps.id, totals.bestRepId));
     const totalsBySessionId = new Map(rows.map((row) => [row.bestRep.sessionId, row]));
     return pageSessions.map((session) => {
       const {
