@@ -10,12 +10,13 @@ import { useIsFrontLayer, useOverlayState } from './OverlayContext';
 export function DialogLayer({ children }: PropsWithChildren): ReactNode {
   const isFrontLayer = useIsFrontLayer();
   const { confirmation } = useOverlayState();
+  const hasDialog = isFrontLayer && confirmation !== null;
   return (
     <>
-      <Column flex={1} collapsable={false} aria-hidden={confirmation !== null}>
+      <Column flex={1} collapsable={false} aria-hidden={hasDialog}>
         {children}
       </Column>
-      {isFrontLayer && confirmation && <ConfirmationDialog {...confirmation} />}
+      {hasDialog && <ConfirmationDialog {...confirmation} />}
     </>
   );
 }
