@@ -20,7 +20,6 @@ interface ProfileChartProps {
   prescription?: { decrementPct: number; loadKg: number } | null;
   /** Drawn in grey behind the profile. */
   comparedProfile?: Profile;
-  earlierProfiles?: readonly Profile[];
   units: Units;
 }
 
@@ -106,7 +105,7 @@ function describeProfile({ points, fit, units }: ProfileChartProps): string {
 
 /** Peak speed against load. The line is dashed beyond the heaviest load that was run. */
 export function ProfileChart(props: ProfileChartProps): ReactNode {
-  const { points, fit, prescription, comparedProfile = props.earlierProfiles?.[0], units } = props;
+  const { points, fit, prescription, comparedProfile, units } = props;
   const fits = compact([fit, comparedProfile]);
   const allPoints = [
     ...points,

@@ -1,9 +1,9 @@
-import { format } from 'date-fns';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { createMetric, MetricGrid } from '@/components/MetricGrid';
+import { formatDate } from '@/domain/dates';
 import { predictSpeed } from '@/domain/profile';
 import {
   calculateProfileDeviation,
@@ -29,7 +29,7 @@ export function ProfileComparisonCard({ report }: { report: RepReport }): ReactN
   return (
     <Card
       title="Profile check"
-      subtitle={`Profile of ${format(profile.createdAt, 'd MMM yyyy')}`}
+      subtitle={`Profile of ${formatDate(profile.createdAt)}`}
       accessory={
         <Badge
           label={formatProfileDeviation(deviationPct)}
