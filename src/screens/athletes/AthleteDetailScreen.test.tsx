@@ -49,7 +49,7 @@ describe('the detail', () => {
 
   it('shows the all-time best with its mode and load', async () => {
     await recordReps([{ peakSpeedMs: 7.2 }, { peakSpeedMs: 7.84, loadKg: 6.5 }]);
-    expect(screen.getByRole('button', { name: /Resisted · 6.5 kg/ })).toHaveTextContent(
+    expect(screen.getByRole('button', { name: 'Resisted · 6.5 kg' })).toHaveTextContent(
       /7.84 m\/s/,
     );
   });
