@@ -49,9 +49,8 @@ describe('the detail', () => {
 
   it('shows the all-time best with its mode and load', async () => {
     await recordReps([{ peakSpeedMs: 7.2 }, { peakSpeedMs: 7.84, loadKg: 6.5 }]);
-    expect(screen.getByRole('button', { name: 'Resisted · 6.5 kg' })).toHaveTextContent(
-      /7.84 m\/s/,
-    );
+    const bestRow = screen.getByRole('button', { name: 'Resisted 30 m' });
+    expect(bestRow).toHaveTextContent(/Resisted · 6.5 kg.*7.84 m\/s/);
   });
 
   it('flags a profile whose run was discarded', async () => {
