@@ -1,8 +1,8 @@
 // Starts the API and the app's dev entry, and stops each when the other ends.
 import { type ChildProcess, spawn, spawnSync } from 'node:child_process';
 import { retry } from 'es-toolkit';
-import { DEMO_LOGIN } from '@dev/demoLogin';
 import { pushDemoData } from '@dev/demo/pushDemoData';
+import { DEMO_LOGIN } from '@dev/demoLogin';
 import logins from '@dev/logins.json';
 
 const PYTHON_PATH = 'server/.venv/bin/python';
