@@ -7,6 +7,7 @@ import { getDatabaseUrl } from './environment';
 const GRAPHICS_DRIVER_PATTERN = /GL Driver Message .* GPU stall due to ReadPixels/;
 
 interface Fixtures {
+  databaseUrl: string;
   /** A new subscribed coach without data. */
   coach: Credentials;
   /** Console errors and warnings fail a test unless it adds their pattern to this list. */
@@ -14,7 +15,8 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  coach: async ({}, provideFixture) => provideFixture(await createCoach(getDatabaseUrl())),
+  databaseUrl: getDatabaseUrl(),
+  coach: async ({ databaseUrl }, provideFixture) => provideFixture(await createCoach(databaseUrl)),
   expectedConsolePatterns: [
     async ({ page }, provideFixture) => {
       const messages: string[] = [];
