@@ -1,6 +1,7 @@
 import { getYear, subDays } from 'date-fns';
 import { v5 as createUuidV5 } from 'uuid';
 import { createTargetId } from '@/database/repositories/TargetRepository';
+import { CLEARED_TARGET } from '@/domain/athleteTargets';
 import type { Athlete, Exercise, Group, Tag, Target } from '@/domain/entities';
 import { DEMO_EXERCISES, DEMO_TARGETS, SEASON_LENGTH_DAYS } from './demoProgram';
 import { DEMO_ROSTER, GROUP_NAMES, type RosterEntry, TAG_LABELS } from './demoRoster';
@@ -52,8 +53,14 @@ export function createDemoClub(now: number): DemoClub {
     })),
     targets: DEMO_TARGETS.map(([athleteName, exerciseName, values]) => {
       const key = { athleteId: createDemoId(athleteName), exerciseId: createDemoId(exerciseName) };
-      const emptyValues = { targetSpeedMs: null, targetLoadKg: null, targetDecrementPct: null };
-      return { ...key, ...emptyValues, ...values, id: createTargetId(key), updatedAt };
+      return {
+        ...key,
+        ...CLEARED_TARGET,
+        ...values,
+        isAssisted: false,
+        id: createTargetId(key),
+        updatedAt,
+      };
     }),
   };
 }

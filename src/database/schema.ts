@@ -73,6 +73,7 @@ export const targets = sqliteTable(
     ...syncedColumns,
     athleteId: text('athlete_id').notNull(),
     exerciseId: text('exercise_id').notNull(),
+    isAssisted: integer('is_assisted', { mode: 'boolean' }).notNull(),
     targetSpeedMs: real('target_speed_ms'),
     targetLoadKg: real('target_load_kg'),
     targetDecrementPct: real('target_decrement_pct'),

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Athlete, Exercise, Profile, Target } from './entities';
 import { FIELD_LIMITS } from './fieldLimits';
 import { createOptionalNumberSchema, formatFieldNumber } from './fieldSchemas';
+import { findTarget } from './findTarget';
 import { canProfilePrescribe } from './load';
 import type { Units } from './units';
 
@@ -43,7 +44,7 @@ export function listExerciseTargets(
   return exercises.map((exercise) => ({
     ...owner,
     exercise,
-    target: targets.find(({ exerciseId }) => exerciseId === exercise.id) ?? null,
+    target: findTarget(targets, owner.athlete.id, exercise),
   }));
 }
 

@@ -59,6 +59,8 @@ export interface Exercise extends SyncedRecord {
 export interface Target extends SyncedRecord {
   athleteId: string;
   exerciseId: string;
+  /** Whether the exercise's mode was `assisted` when the target was set. */
+  isAssisted: boolean;
   targetSpeedMs: number | null;
   targetLoadKg: number | null;
   targetDecrementPct: number | null;

@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import type { Athlete, Exercise, Profile, Target } from './entities';
+import { findTarget } from './findTarget';
 import { calculateLoad, type LoadProblem } from './load';
 import type { MachineSummary } from './machine';
 import { findMachineProblem, type MachineProblem } from './machineSelection';
@@ -32,9 +33,8 @@ function findMachineProblems({ exercises, machines }: SessionSetup): SetupProble
 
 function findAthleteProblems(athlete: Athlete, setup: SessionSetup): SetupProblem[] {
   const profile = setup.profiles.find(({ athleteId }) => athleteId === athlete.id) ?? null;
-  const targets = setup.targets.filter(({ athleteId }) => athleteId === athlete.id);
   const problems = setup.exercises.flatMap((exercise) => {
-    const target = targets.find(({ exerciseId }) => exerciseId === exercise.id) ?? null;
+    const target = findTarget(setup.targets, athlete.id, exercise);
     const { problem } = calculateLoad({ athlete, exercise, target, profile });
     return problem ? { ...problem, athlete, exercise } : [];
   });

@@ -67,6 +67,7 @@ export function buildTarget(overrides: Partial<Target> = {}): Target {
     ...buildSyncedRecord(),
     athleteId: randomUUID(),
     exerciseId: randomUUID(),
+    isAssisted: false,
     targetSpeedMs: null,
     targetLoadKg: null,
     targetDecrementPct: null,

@@ -51,6 +51,7 @@ FIELDS = {
     "target": {
         "athleteId": create_id(),
         "exerciseId": create_id(),
+        "isAssisted": True,
         "targetSpeedMs": 6.5,
         "targetLoadKg": 12,
         "targetDecrementPct": 25,

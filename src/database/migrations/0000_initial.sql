@@ -132,6 +132,7 @@ CREATE TABLE `targets` (
 	`updated_at` text NOT NULL,
 	`athlete_id` text NOT NULL,
 	`exercise_id` text NOT NULL,
+	`is_assisted` integer NOT NULL,
 	`target_speed_ms` real,
 	`target_load_kg` real,
 	`target_decrement_pct` real

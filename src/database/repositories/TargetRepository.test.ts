@@ -10,6 +10,7 @@ function saveTarget(values) {
   return targets.saveTarget({
     athleteId: 'amara',
     exerciseId: 'sprint',
+    isAssisted: false,
     ...CLEARED_TARGET,
     ...values,
   });

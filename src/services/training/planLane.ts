@@ -1,6 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 import type { ArmProblem } from '@/domain/armProblem';
 import type { Athlete, Exercise } from '@/domain/entities';
+import { findTarget } from '@/domain/findTarget';
 import { alignLoadRange } from '@/domain/load';
 import type { MachineLimits, MachineSummary } from '@/domain/machine';
 import { getLoadRange, intersectLimits } from '@/domain/machineLimits';
@@ -86,14 +87,13 @@ export function planLane(lane: Lane, context: SessionContext): LanePlan {
   const limits = intersectLimits(
     compact(listLaneMachines(lane, context).map((machine) => machine.limits)),
   );
-  const targets = data.targets.filter(({ athleteId }) => athleteId === athlete.id);
   const { load, settings, problem, ...modeParameters } = planRep({
     ...manualSettings.getValues({ athleteId: athlete.id, exerciseId: exercise.id, mode }),
     athlete,
     exercise,
     mode,
     limits,
-    target: targets.find(({ exerciseId }) => exerciseId === exercise.id) ?? null,
+    target: findTarget(data.targets, athlete.id, exercise),
     profile: data.profiles.find(({ athleteId }) => athleteId === athlete.id) ?? null,
     suggestedLoadKg: suggestProfileLoad(athlete, data, limits),
   });

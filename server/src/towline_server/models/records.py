@@ -91,6 +91,7 @@ class Target(SyncedRecord):
 
     athlete_id: Mapped[UUID] = mapped_column(index=True)
     exercise_id: Mapped[UUID]
+    is_assisted: Mapped[bool]
     target_speed_ms: Mapped[float | None]
     target_load_kg: Mapped[float | None]
     target_decrement_pct: Mapped[float | None]

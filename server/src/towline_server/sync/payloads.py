@@ -70,6 +70,7 @@ class ExercisePayload(Payload):
 
 class TargetPayload(AthleteChildPayload):
     exercise_id: UUID
+    is_assisted: StrictBool = False
     target_speed_ms: SpeedSettingMs | None = None
     target_load_kg: LoadKg | None = None
     target_decrement_pct: Annotated[StrictFloat, Field(ge=0, le=90)] | None = None

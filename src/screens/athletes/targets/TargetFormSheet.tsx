@@ -73,7 +73,13 @@ export function TargetFormSheet({ exerciseTarget, onClose }: TargetFormSheetProp
   };
 
   async function saveTarget(values: TargetValues): Promise<void> {
-    await targets.saveTarget({ athleteId: athlete.id, exerciseId: exercise.id, ...values });
+    const isAssisted = exercise.mode === 'assisted';
+    await targets.saveTarget({
+      athleteId: athlete.id,
+      exerciseId: exercise.id,
+      isAssisted,
+      ...values,
+    });
     onClose();
   }
 

@@ -6,6 +6,7 @@ import { Column } from '@/components/Flex';
 import { useSizeClass } from '@/components/theme';
 import { isLoadReversed } from '@/domain/load';
 import { joinDetails } from '@/domain/text';
+import { findTarget } from '@/domain/findTarget';
 import { useUnits } from '@/hooks/useUnits';
 import { useSessionState } from '@/screens/control/SessionContext';
 import { formatImprovement, listResultNotes, type NoteSubject } from './resultNotes';
@@ -26,9 +27,7 @@ export function ResultComparison({ athleteId, rep, assessment }: ResultCompariso
   const targetSpeedMs = useSessionState(({ targets, focusedLane: { exercise, mode } }) => {
     // A target for a resisted run says nothing about an assisted one.
     if (!exercise || isLoadReversed(rep?.mode ?? mode, exercise.mode)) return null;
-    const target = targets.find(
-      (item) => item.athleteId === athleteId && item.exerciseId === exercise.id,
-    );
+    const target = athleteId ? findTarget(targets, athleteId, exercise) : null;
     return target?.targetSpeedMs ?? null;
   });
   const subject = { rep, assessment, targetSpeedMs, profile };

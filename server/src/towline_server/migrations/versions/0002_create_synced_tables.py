@@ -67,6 +67,7 @@ def create_library_tables() -> None:
         "targets",
         sa.Column("athlete_id", sa.Uuid, nullable=False),
         sa.Column("exercise_id", sa.Uuid, nullable=False),
+        sa.Column("is_assisted", sa.Boolean, nullable=False),
         sa.Column("target_speed_ms", sa.Double),
         sa.Column("target_load_kg", sa.Double),
         sa.Column("target_decrement_pct", sa.Double),
