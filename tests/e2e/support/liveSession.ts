@@ -28,8 +28,8 @@ export async function startSession(page: Page, ...checkedNames: string[]) {
 export async function recordRep(page: Page, firstName: string) {
   await pressButton(page, `Arm for ${firstName}`);
   const recordingBadge = page.getByText('Recording', { exact: true });
-  await expect(recordingBadge).toBeVisible();
-  await expect(recordingBadge).toBeHidden();
+  await recordingBadge.waitFor();
+  await recordingBadge.waitFor({ state: 'hidden' });
 }
 
 export async function endSession(page: Page) {
