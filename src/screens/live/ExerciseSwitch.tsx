@@ -82,7 +82,7 @@ export function ExerciseSwitch(): ReactNode {
             role="radio"
             label={name}
             isSelected={id === selectedId}
-            disabled={isRecording}
+            disabled={isRecording && id !== selectedId}
             onPress={() => choice.onSelect(id)}
             style={styles.chip}
           />

@@ -116,10 +116,13 @@ describe('Arm', () => {
   });
 
   test('a recording disables every change', async () => {
-    const { machine } = await renderArmedSession({ athletes: [AMARA, JONAS] });
+    const { machine } = await renderArmedSession({
+      athletes: [AMARA, JONAS],
+      exercises: [{}, { name: 'Heavy 15 m' }],
+    });
     await applyChange(() => machine.startRun());
     expect(screen.getByRole('button', { name: 'Increase load' })).toBeDisabled();
-    for (const name of ['Assisted', 'Resisted 30 m', /^Jonas/]) {
+    for (const name of ['Assisted', 'Heavy 15 m', /^Jonas/]) {
       expect(screen.getByRole('radio', { name })).toBeDisabled();
     }
   });
