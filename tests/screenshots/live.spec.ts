@@ -1,13 +1,6 @@
 import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
-import {
-  expect,
-  fillField,
-  getButton,
-  getText,
-  pressButton,
-  test,
-} from '@tests/e2e/support/fixtures';
+import { expect, getButton, getText, pressButton, test } from '@tests/e2e/support/fixtures';
 import { connectMachines, recordRep, startSession } from '@tests/e2e/support/liveSession';
 import { buildAthlete, buildExercise } from '@tests/support/factories';
 import { WINDOW_SIZES } from '@tests/support/windowSizes';
