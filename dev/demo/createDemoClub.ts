@@ -1,7 +1,7 @@
 import { getYear, subDays } from 'date-fns';
 import { v5 as createUuidV5 } from 'uuid';
 import { createTargetId } from '@/database/repositories/TargetRepository';
-import { CLEARED_TARGET } from '@/domain/athleteTargets';
+import { CLEARED_TARGET } from '@/domain/athletes/athleteTargets';
 import type { Athlete, Exercise, Group, Tag, Target } from '@/domain/entities';
 import { DEMO_EXERCISES, DEMO_TARGETS, SEASON_LENGTH_DAYS } from './demoProgram';
 import { DEMO_ROSTER, GROUP_NAMES, type RosterEntry, TAG_LABELS } from './demoRoster';

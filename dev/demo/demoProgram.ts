@@ -1,6 +1,6 @@
 import type { Target } from '@/domain/entities';
-import { DEFAULT_EXERCISE, STARTER_EXERCISES } from '@/domain/exercisePresets';
-import type { ExerciseFields } from '@/domain/exerciseRules';
+import { DEFAULT_EXERCISE, STARTER_EXERCISES } from '@/domain/exercises/exercisePresets';
+import type { ExerciseFields } from '@/domain/exercises/exerciseRules';
 import type { GroupName } from './demoRoster';
 
 export const SEASON_LENGTH_DAYS = 160;

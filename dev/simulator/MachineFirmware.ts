@@ -1,5 +1,5 @@
 import type { Sample } from '@/domain/entities';
-import type { MachineLimits, MachineSettings } from '@/domain/machine';
+import type { MachineLimits, MachineSettings } from '@/domain/machines/machine';
 import type { CancelTimer, Clock } from '@/interfaces/Clock';
 import type { MachineActivity } from '@/interfaces/MachineLink';
 import { decodeSettings } from '@/services/machines/gatt/codec';

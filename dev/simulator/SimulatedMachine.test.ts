@@ -1,4 +1,4 @@
-import { dropSpikes } from '@/domain/machineLimits';
+import { dropSpikes } from '@/domain/machines/machineLimits';
 import { calculateRepMetrics } from '@/domain/repMetrics';
 import { buildSettings, createConnector, openLink, recordRun } from '@tests/support/gatt';
 import { MACHINE_LIMITS } from './machineCatalog';

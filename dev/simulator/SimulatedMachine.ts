@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import type { Sample } from '@/domain/entities';
-import type { MachineLimits, MachineSettings } from '@/domain/machine';
+import type { MachineLimits, MachineSettings } from '@/domain/machines/machine';
 import type { CharacteristicAddress } from '@/interfaces/BleTransport';
 import type { CancelTimer, Clock } from '@/interfaces/Clock';
 import { MachineError } from '@/interfaces/MachineLink';

@@ -1,4 +1,4 @@
-import type { MachineLimits, MachineSettings } from '@/domain/machine';
+import type { MachineLimits, MachineSettings } from '@/domain/machines/machine';
 
 /** The firmware's own check. It is independent of the app's, so that tests notice a gap in that. */
 export function areSettingsAccepted(settings: MachineSettings, limits: MachineLimits): boolean {

@@ -1,5 +1,5 @@
 import type { Sample } from '@/domain/entities';
-import type { MachineLimits } from '@/domain/machine';
+import type { MachineLimits } from '@/domain/machines/machine';
 import type { CommandName } from '@/services/machines/gatt/protocol';
 import type { RunOptions } from './model/simulateRun';
 

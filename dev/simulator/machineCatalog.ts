@@ -1,5 +1,5 @@
 import type { MachineType } from '@/domain/entities';
-import type { MachineLimits, MachineSettings } from '@/domain/machine';
+import type { MachineLimits, MachineSettings } from '@/domain/machines/machine';
 
 export interface MachineSpecification {
   id: string;

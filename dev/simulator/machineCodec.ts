@@ -1,6 +1,6 @@
 /** The machine's side of the protocol: the inverse of the app's codec, over the same layouts. */
 import { findKey } from 'es-toolkit';
-import type { MachineLimits } from '@/domain/machine';
+import type { MachineLimits } from '@/domain/machines/machine';
 import {
   encodeBitMask,
   type SamplePacket,

@@ -19,7 +19,7 @@ import type {
   Rep,
   Session,
 } from '@/domain/entities';
-import type { MachineLabel } from '@/domain/machine';
+import type { MachineLabel } from '@/domain/machines/machine';
 
 // No table has a foreign key, because sync can deliver a record before the one it refers to.
 

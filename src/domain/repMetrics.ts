@@ -1,7 +1,7 @@
 import { round } from 'es-toolkit';
+import { createSpeedTrace, type Motion, type Movement, trimToOnset } from './analysis/motion';
+import { findPeak, findPeakMagnitude, integrateSeries } from './analysis/series';
 import type { Category, Rep, Sample } from './entities';
-import { createSpeedTrace, type Motion, type Movement, trimToOnset } from './motion';
-import { findPeak, findPeakMagnitude, integrateSeries } from './series';
 
 interface RepMetrics extends Pick<Rep, 'peakSpeedMs' | 'peakForceN' | 'peakPowerW' | 'durationS'> {
   distanceM: number;

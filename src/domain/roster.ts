@@ -1,6 +1,11 @@
 import type { Athlete } from './entities';
-import { hasUnitlessMass, isLayoutRow, parseRosterRow, type RosterAthlete } from './rosterRows';
-import { readRosterTable } from './rosterTable';
+import {
+  hasUnitlessMass,
+  isLayoutRow,
+  parseRosterRow,
+  type RosterAthlete,
+} from './rosters/rosterRows';
+import { readRosterTable } from './rosters/rosterTable';
 import { createSearchKey, formatCount, normalizeName } from './text';
 import type { UnitPreferences } from './units';
 

@@ -1,5 +1,5 @@
+import { createMotion, findTimeAtDistance } from './analysis/motion';
 import type { Direction, Sample } from './entities';
-import { createMotion, findTimeAtDistance } from './motion';
 
 export interface Split {
   distanceM: number;

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { AthleteListItem } from '@/database/repositories/AthleteRepository';
-import type { CollectionsByKind } from '@/domain/athleteCollections';
+import type { CollectionsByKind } from '@/domain/athletes/athleteCollections';
 import type { Athlete } from '@/domain/entities';
 import { readCollections } from './collectionQueries';
 import { useDatabaseQuery } from './useDatabaseQuery';

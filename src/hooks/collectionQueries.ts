@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Repositories } from '@/database/createRepositories';
-import type { CollectionsByKind } from '@/domain/athleteCollections';
+import type { CollectionsByKind } from '@/domain/athletes/athleteCollections';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 export async function readCollections({ groups, tags }: Repositories): Promise<CollectionsByKind> {

@@ -1,5 +1,5 @@
 import type { MachineType, Sample } from '@/domain/entities';
-import type { MachineDescription, MachineSettings } from '@/domain/machine';
+import type { MachineDescription, MachineSettings } from '@/domain/machines/machine';
 import type { Unsubscribe } from './Observable';
 
 export type MachineErrorCode =

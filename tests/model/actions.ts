@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import * as fc from 'fast-check';
-import { isRepInProgress } from '@/domain/controlStatus';
+import { isRepInProgress } from '@/domain/machines/controlStatus';
 import type { LaneState } from '@/services/training/sessionState';
 import type { SimulatedMachine } from '@dev/simulator/SimulatedMachine';
 import { AMARA, getActivity, JONAS, MEI, type TestSession } from '@tests/support/machineControl';

@@ -1,4 +1,4 @@
-import type { MachineSettings } from '@/domain/machine';
+import type { MachineSettings } from '@/domain/machines/machine';
 import type { MachineEvent } from '@/interfaces/MachineLink';
 import { GattMachineConnector } from '@/services/machines/gatt/GattMachineConnector';
 import type { MachineFaults } from '@dev/simulator/faults';

@@ -1,7 +1,7 @@
 import type { Direction } from '@/domain/entities';
-import { calculateVariableLoad } from '@/domain/load';
-import type { MachineLimits, MachineSettings } from '@/domain/machine';
-import { getLoadRange } from '@/domain/machineLimits';
+import type { MachineLimits, MachineSettings } from '@/domain/machines/machine';
+import { getLoadRange } from '@/domain/machines/machineLimits';
+import { calculateVariableLoad } from '@/domain/training/load';
 
 export const SAMPLE_INTERVAL_S = 0.003;
 export const DIRECTION_SIGNS: Record<Direction, number> = { away: 1, toward: -1 };

@@ -1,7 +1,7 @@
 import { meanBy } from 'es-toolkit';
-import { STARTER_EXERCISES } from '@/domain/exercisePresets';
-import { calculateFinishTime } from '@/domain/finishTime';
-import { dropSpikes, getLoadRange } from '@/domain/machineLimits';
+import { calculateFinishTime } from '@/domain/analysis/finishTime';
+import { STARTER_EXERCISES } from '@/domain/exercises/exercisePresets';
+import { dropSpikes, getLoadRange } from '@/domain/machines/machineLimits';
 import { fitProfile } from '@/domain/profile';
 import { calculateRepMetrics } from '@/domain/repMetrics';
 import { buildSettings } from '@tests/support/gatt';

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { G, Line, Svg } from 'react-native-svg';
 import type { ColorName } from '@/constants/colors';
-import type { Axis } from '@/domain/axes';
+import type { Axis } from '@/domain/charts/axes';
 import { useColors } from '../theme';
 import { LABEL_GAP, layOutPanels, type PanelSize, type Plot } from './chartLayout';
 import { ChartText, useChartFontSize } from './ChartText';

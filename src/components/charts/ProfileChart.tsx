@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-import { createLinearAxis } from '@/domain/axes';
+import { findPeak } from '@/domain/analysis/series';
+import { createLinearAxis } from '@/domain/charts/axes';
 import type { Profile, ProfileFit } from '@/domain/entities';
 import { type LoadSpeedPoint, predictSpeed } from '@/domain/profile';
-import { findPeak } from '@/domain/series';
 import { formatCount, joinDetails } from '@/domain/text';
 import type { Units } from '@/domain/units';
 import { useColors } from '../theme';

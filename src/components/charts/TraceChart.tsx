@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { createLinearAxis } from '@/domain/axes';
-import { findPeak } from '@/domain/series';
-import type { StoredTrace } from '@/domain/storedTrace';
+import { findPeak } from '@/domain/analysis/series';
+import { createLinearAxis } from '@/domain/charts/axes';
+import type { StoredTrace } from '@/domain/charts/storedTrace';
 import type { Units } from '@/domain/units';
 import { Chart, type ChartPanel } from './Chart';
 import { ChartArea, ChartLine } from './marks';

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { RADIUS, SPACING } from '@/constants/layout';
-import type { StoredTrace } from '@/domain/storedTrace';
+import type { StoredTrace } from '@/domain/charts/storedTrace';
 import type { Units } from '@/domain/units';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';

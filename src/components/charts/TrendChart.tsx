@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { createDateAxis, createLinearAxis } from '@/domain/axes';
+import { createDateAxis, createLinearAxis } from '@/domain/charts/axes';
 import type { Timestamp } from '@/domain/entities';
 import type { Unit } from '@/domain/units';
 import { Chart, type ChartPanel } from './Chart';

@@ -1,6 +1,6 @@
 import { type ScaleLinear, scaleLinear } from 'd3-scale';
 import { sumBy } from 'es-toolkit';
-import type { Axis, Tick } from '@/domain/axes';
+import type { Axis, Tick } from '@/domain/charts/axes';
 
 export interface Point {
   x: number;

@@ -1,4 +1,4 @@
-import type { StoredTrace } from '@/domain/storedTrace';
+import type { StoredTrace } from '@/domain/charts/storedTrace';
 import type { Point } from './chartLayout';
 
 /** The panels of a trace, from the top. `quantity` names both the unit and the colour. */

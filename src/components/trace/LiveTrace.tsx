@@ -1,9 +1,14 @@
 import { range, zip } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { Colors } from '@/constants/colors';
-import { createLinearAxis } from '@/domain/axes';
+import { createLinearAxis } from '@/domain/charts/axes';
+import {
+  POINT_OFFSETS,
+  POINT_SIZE,
+  type TraceFrame,
+  type TraceSource,
+} from '@/domain/charts/liveTrace';
 import type { Sample } from '@/domain/entities';
-import { POINT_OFFSETS, POINT_SIZE, type TraceFrame, type TraceSource } from '@/domain/liveTrace';
 import type { Units } from '@/domain/units';
 import { Chart, type ChartPanel } from '../charts/Chart';
 import { LABEL_GAP, type Plot } from '../charts/chartLayout';

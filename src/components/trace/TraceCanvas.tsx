@@ -2,7 +2,7 @@ import { Canvas, Picture } from '@shopify/react-native-skia';
 import { type ReactNode, useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
-import type { TraceSource } from '@/domain/liveTrace';
+import type { TraceSource } from '@/domain/charts/liveTrace';
 import { type ChannelStyle, recordTracePicture } from './recordTracePicture';
 
 interface TraceCanvasProps {

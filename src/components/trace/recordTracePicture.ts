@@ -7,7 +7,7 @@ import {
   StrokeJoin,
   TileMode,
 } from '@shopify/react-native-skia';
-import { POINT_SIZE } from '@/domain/liveTrace';
+import { POINT_SIZE } from '@/domain/charts/liveTrace';
 
 /** One channel's plot area and colours, as plain values that can be copied to the UI thread. */
 export interface ChannelStyle {

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import type { TraceFrame, TraceSource } from '@/domain/liveTrace';
+import type { TraceFrame, TraceSource } from '@/domain/charts/liveTrace';
 
 /** About as fast as a changing number can be read. */
 const UPDATES_PER_SECOND = 6;

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
+import type { TraceSource } from '@/domain/charts/liveTrace';
 import type { Sample } from '@/domain/entities';
-import type { TraceSource } from '@/domain/liveTrace';
 
 const GROWTH_FACTOR = 1.4;
 

@@ -2,9 +2,9 @@ import { eq } from 'drizzle-orm';
 import { readRecords } from '@/database/records/recordRows';
 import type { NewRecord, RecordChanges } from '@/database/records/RecordWriter';
 import { exercises, targets } from '@/database/schema';
-import { CLEARED_TARGET } from '@/domain/athleteTargets';
+import { CLEARED_TARGET } from '@/domain/athletes/athleteTargets';
 import type { Exercise } from '@/domain/entities';
-import { isLoadReversed } from '@/domain/load';
+import { isLoadReversed } from '@/domain/training/load';
 import { Repository } from './Repository';
 import { sortByName } from './sortByName';
 

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '@/database/Database';
 import { machines } from '@/database/schema';
-import type { RememberedMachine } from '@/domain/machine';
+import type { RememberedMachine } from '@/domain/machines/machine';
 
 export class MachineRepository {
   constructor(private readonly dependencies: { database: Database }) {}

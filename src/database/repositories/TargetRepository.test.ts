@@ -1,4 +1,4 @@
-import { CLEARED_TARGET } from '@/domain/athleteTargets';
+import { CLEARED_TARGET } from '@/domain/athletes/athleteTargets';
 import { openTestDatabase } from '@tests/support/database';
 
 let targets;

@@ -9,7 +9,7 @@ import { showToast } from '@/components/overlays/toast';
 import { QueryView } from '@/components/QueryView';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
-import { COLLECTION_KINDS, type CollectionKind } from '@/domain/athleteCollections';
+import { COLLECTION_KINDS, type CollectionKind } from '@/domain/athletes/athleteCollections';
 import {
   addDraftName,
   ATHLETE_TEXT_FIELDS,
@@ -17,7 +17,7 @@ import {
   type CollectionSelection,
   createAthleteFormSchema,
   createAthleteFormValues,
-} from '@/domain/athleteForm';
+} from '@/domain/athletes/athleteForm';
 import type { Athlete } from '@/domain/entities';
 import { formatCount } from '@/domain/text';
 import { useCollections } from '@/hooks/collectionQueries';

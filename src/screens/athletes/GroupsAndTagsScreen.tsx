@@ -7,7 +7,7 @@ import {
   type Collection,
   COLLECTION_KINDS,
   type CollectionKind,
-} from '@/domain/athleteCollections';
+} from '@/domain/athletes/athleteCollections';
 import { useAthleteDirectory } from '@/hooks/athleteQueries';
 import { CollectionCard } from './collections/CollectionCard';
 import { CollectionFormSheet } from './collections/CollectionFormSheet';

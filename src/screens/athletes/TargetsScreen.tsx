@@ -7,7 +7,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
-import type { ExerciseTarget } from '@/domain/athleteTargets';
+import type { ExerciseTarget } from '@/domain/athletes/athleteTargets';
 import { type ScreenProps, useStackNavigation } from '@/screens/routes';
 import { DeletedAthleteState } from './DeletedAthleteState';
 import { TargetFormSheet } from './targets/TargetFormSheet';

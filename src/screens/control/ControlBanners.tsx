@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { useAction } from '@/components/useAction';
-import { CONTROL_FAULT_MESSAGES } from '@/domain/controlStatus';
+import { CONTROL_FAULT_MESSAGES } from '@/domain/machines/controlStatus';
 import { formatCount } from '@/domain/text';
 import { ProblemBanner } from './ProblemBanner';
 import { useSessionState, useTrainingSession } from './SessionContext';

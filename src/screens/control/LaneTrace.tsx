@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LiveTrace, type ReferenceTrace } from '@/components/trace/LiveTrace';
-import { estimateMaxima, type TraceSource } from '@/domain/liveTrace';
+import { estimateMaxima, type TraceSource } from '@/domain/charts/liveTrace';
 import { useUnits } from '@/hooks/useUnits';
 import { useSessionState } from './SessionContext';
 import { useLiveSource } from './traceSources';

@@ -8,10 +8,14 @@ import { FormSheet } from '@/components/overlays/FormSheet';
 import { showErrorToast } from '@/components/overlays/toast';
 import { SIGNED_NUMBER_KEYBOARD } from '@/constants/keyboards';
 import { MODE_LABELS } from '@/domain/labels';
-import { createLoadFormSchema, createLoadFormValues, listLoadFields } from '@/domain/liveLoadForm';
-import { roundLoad } from '@/domain/load';
-import { formatShortLoad } from '@/domain/loadText';
 import { joinDetails } from '@/domain/text';
+import {
+  createLoadFormSchema,
+  createLoadFormValues,
+  listLoadFields,
+} from '@/domain/training/liveLoadForm';
+import { roundLoad } from '@/domain/training/load';
+import { formatShortLoad } from '@/domain/training/loadText';
 import { useUnits } from '@/hooks/useUnits';
 import { useSessionState, useTrainingSession } from './SessionContext';
 

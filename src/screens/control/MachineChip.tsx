@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chip';
-import { isBatteryLow } from '@/domain/battery';
+import { isBatteryLow } from '@/domain/machines/battery';
 import { MachineSheet } from '@/screens/machines/MachineSheet';
 import { formatLaneName } from './laneText';
 import { useSessionState } from './SessionContext';

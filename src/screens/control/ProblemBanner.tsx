@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
-import { type ArmProblem, formatProblem } from '@/domain/armProblem';
-import { formatShortLoad } from '@/domain/loadText';
+import { type ArmProblem, formatProblem } from '@/domain/training/armProblem';
+import { formatShortLoad } from '@/domain/training/loadText';
 import { useUnits } from '@/hooks/useUnits';
 import { useSessionState, useTrainingSession } from './SessionContext';
 import { useLoadSheet } from './useLoadSheet';

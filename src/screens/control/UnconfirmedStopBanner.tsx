@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
-import { formatMachineName } from '@/domain/machine';
+import { formatMachineName } from '@/domain/machines/machine';
 import { useObservable } from '@/hooks/useObservable';
 
 const WARNING = 'The machine may still be under load. Use its own stop.';

@@ -1,8 +1,8 @@
 import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/constants/colors';
-import type { ControlStatus } from '@/domain/controlStatus';
-import { formatRepConditions } from '@/domain/historyText';
-import { formatMachineName } from '@/domain/machine';
+import type { ControlStatus } from '@/domain/machines/controlStatus';
+import { formatMachineName } from '@/domain/machines/machine';
+import { formatRepConditions } from '@/domain/results/historyText';
 import type { Units } from '@/domain/units';
 import type { LaneState } from '@/services/training/sessionState';
 

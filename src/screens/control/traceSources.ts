@@ -1,7 +1,7 @@
-import { isRepInProgress } from '@/domain/controlStatus';
+import { alignSamplesAtOnset } from '@/domain/analysis/motion';
+import type { TraceSource } from '@/domain/charts/liveTrace';
 import type { Rep, Sample } from '@/domain/entities';
-import type { TraceSource } from '@/domain/liveTrace';
-import { alignSamplesAtOnset } from '@/domain/motion';
+import { isRepInProgress } from '@/domain/machines/controlStatus';
 import { TraceBuffer } from '@/services/training/TraceBuffer';
 import { useSessionState } from './SessionContext';
 

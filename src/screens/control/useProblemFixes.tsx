@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import type { BannerProps } from '@/components/Banner';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
-import type { ArmProblem } from '@/domain/armProblem';
 import type { Athlete, Exercise } from '@/domain/entities';
+import type { ArmProblem } from '@/domain/training/armProblem';
 import { AthleteFormSheet } from '@/screens/athletes/AthleteFormSheet';
 import { ExerciseFormSheet } from '@/screens/exercises/ExerciseFormSheet';
 import { useOpenTraining } from '@/screens/history/useOpenTraining';

@@ -11,7 +11,11 @@ import { Touchable } from '@/components/Touchable';
 import type { Tone } from '@/constants/colors';
 import { SIZES, SPACING } from '@/constants/layout';
 import type { Category, Exercise } from '@/domain/entities';
-import { formatExerciseSummary, formatPreset, formatVolume } from '@/domain/exerciseSummary';
+import {
+  formatExerciseSummary,
+  formatPreset,
+  formatVolume,
+} from '@/domain/exercises/exerciseSummary';
 import { CATEGORY_LABELS, MODE_LABELS } from '@/domain/labels';
 import { joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';

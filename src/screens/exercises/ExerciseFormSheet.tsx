@@ -13,11 +13,11 @@ import {
   createFormValues,
   type ExerciseFormValues,
   parseValidNumbers,
-} from '@/domain/exerciseForm';
-import { DEFAULT_EXERCISE } from '@/domain/exercisePresets';
-import { type ExerciseFields, getExerciseChanges } from '@/domain/exerciseRules';
-import { isLoadReversed, roundLoad } from '@/domain/load';
-import { formatSynchroLoad } from '@/domain/loadText';
+} from '@/domain/exercises/exerciseForm';
+import { DEFAULT_EXERCISE } from '@/domain/exercises/exercisePresets';
+import { type ExerciseFields, getExerciseChanges } from '@/domain/exercises/exerciseRules';
+import { isLoadReversed, roundLoad } from '@/domain/training/load';
+import { formatSynchroLoad } from '@/domain/training/loadText';
 import type { Units } from '@/domain/units';
 import { useUnits } from '@/hooks/useUnits';
 import { ExerciseNumberFields } from './ExerciseNumberFields';

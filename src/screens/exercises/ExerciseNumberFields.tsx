@@ -8,8 +8,8 @@ import {
   type ExerciseFormValues,
   getNumberFields,
   type NumberFieldName,
-} from '@/domain/exerciseForm';
-import type { ExerciseFields, ExerciseSelection } from '@/domain/exerciseRules';
+} from '@/domain/exercises/exerciseForm';
+import type { ExerciseFields, ExerciseSelection } from '@/domain/exercises/exerciseRules';
 import { useUnits } from '@/hooks/useUnits';
 import { FieldGrid } from './FieldGrid';
 

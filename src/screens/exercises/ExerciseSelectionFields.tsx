@@ -7,7 +7,7 @@ import {
   listDirections,
   listLoadingMethods,
   MODES_BY_CATEGORY,
-} from '@/domain/exerciseRules';
+} from '@/domain/exercises/exerciseRules';
 import {
   CATEGORY_LABELS,
   DIRECTION_LABELS,

@@ -5,10 +5,10 @@ import { Chart } from '@/components/charts/Chart';
 import type { Plot } from '@/components/charts/chartLayout';
 import { ChartArea, ChartLine, ChartPoints } from '@/components/charts/marks';
 import { Field } from '@/components/forms/Field';
-import { createLinearAxis } from '@/domain/axes';
-import { type ExerciseFormValues, parseValidNumbers } from '@/domain/exerciseForm';
+import { createLinearAxis } from '@/domain/charts/axes';
+import { type ExerciseFormValues, parseValidNumbers } from '@/domain/exercises/exerciseForm';
 import { FIELD_LIMITS } from '@/domain/fieldLimits';
-import { calculateVariableLoad } from '@/domain/load';
+import { calculateVariableLoad } from '@/domain/training/load';
 import { useUnits } from '@/hooks/useUnits';
 
 const TYPICAL_MAX_SPEEDS_MS = { sprint: 10, strength: 2 };

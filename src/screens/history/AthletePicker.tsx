@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/forms/SearchField';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
-import { filterAthletes } from '@/domain/athleteFilter';
+import { filterAthletes } from '@/domain/athletes/athleteFilter';
 import type { Athlete } from '@/domain/entities';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 

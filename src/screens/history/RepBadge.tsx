@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/Badge';
-import type { RepResult } from '@/domain/sessionResults';
+import type { RepResult } from '@/domain/results/sessionResults';
 import { RECORD_BADGES } from '@/screens/live/recordBadges';
 
 export function RepBadge({ rep, bestKind }: RepResult): ReactNode {

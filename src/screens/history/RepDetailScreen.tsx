@@ -4,7 +4,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useAppServices } from '@/contexts/AppServicesContext';
-import { formatDayAndTime } from '@/domain/historyText';
+import { formatDayAndTime } from '@/domain/results/historyText';
 import type { ScreenProps } from '@/screens/routes';
 import { RepActions } from './rep/RepActions';
 import { RepDetail } from './rep/RepDetail';

@@ -4,8 +4,8 @@ import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Flex';
 import { ValueText } from '@/components/ValueText';
 import { SPACING } from '@/constants/layout';
-import { formatRepConditions } from '@/domain/historyText';
-import type { RepResult } from '@/domain/sessionResults';
+import { formatRepConditions } from '@/domain/results/historyText';
+import type { RepResult } from '@/domain/results/sessionResults';
 import { useUnits } from '@/hooks/useUnits';
 import { RepBadge } from './RepBadge';
 

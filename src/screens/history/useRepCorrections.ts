@@ -2,7 +2,7 @@ import { showErrorToast, showToast } from '@/components/overlays/toast';
 import { useAction } from '@/components/useAction';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
 import type { Athlete, Rep } from '@/domain/entities';
-import { MIN_VALID_SAMPLE_COUNT } from '@/domain/repValidity';
+import { MIN_VALID_SAMPLE_COUNT } from '@/domain/results/repValidity';
 import { decodeSamples } from '@/domain/samples';
 
 interface RepCorrections {

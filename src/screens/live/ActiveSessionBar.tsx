@@ -4,7 +4,7 @@ import { useConfirmation } from '@/components/overlays/OverlayContext';
 import { useAction } from '@/components/useAction';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
 import type { Session } from '@/domain/entities';
-import { formatDayAndTime, getSessionTitle } from '@/domain/historyText';
+import { formatDayAndTime, getSessionTitle } from '@/domain/results/historyText';
 import { formatCount, joinDetails } from '@/domain/text';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useObservable } from '@/hooks/useObservable';

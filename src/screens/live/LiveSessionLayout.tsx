@@ -5,7 +5,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useSizeClass } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
-import type { RankingMetric } from '@/domain/ranking';
+import type { RankingMetric } from '@/domain/results/ranking';
 import { ControlBanners } from '@/screens/control/ControlBanners';
 import { ControlBar } from '@/screens/control/ControlBar';
 import { LaneStrips } from '@/screens/control/LaneStrips';

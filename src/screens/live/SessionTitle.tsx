@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Flex';
 import { formatElapsedTime } from '@/domain/dates';
-import { getSessionTitle } from '@/domain/historyText';
+import { getSessionTitle } from '@/domain/results/historyText';
 import { formatCount, joinDetails } from '@/domain/text';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useSessionState } from '@/screens/control/SessionContext';

@@ -1,4 +1,4 @@
-import type { RepAssessment } from '@/domain/ranking';
+import type { RepAssessment } from '@/domain/results/ranking';
 import type { BadgeContent } from '@/screens/control/laneText';
 
 export const RECORD_BADGES: Record<NonNullable<RepAssessment['record']>, BadgeContent> = {

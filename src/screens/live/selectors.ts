@@ -1,4 +1,4 @@
-import { listValidReps } from '@/domain/sessionResults';
+import { listValidReps } from '@/domain/results/sessionResults';
 import type { SessionState } from '@/services/training/sessionState';
 
 export function countValidReps({ reps }: SessionState): number {

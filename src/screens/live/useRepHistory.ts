@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { RepHistory } from '@/domain/ranking';
+import type { RepHistory } from '@/domain/results/ranking';
 import { useBests } from '@/hooks/repQueries';
 import { useSessionState } from '@/screens/control/SessionContext';
 

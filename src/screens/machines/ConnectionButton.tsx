@@ -3,7 +3,7 @@ import { Button, type ButtonProps } from '@/components/Button';
 import { showErrorToast } from '@/components/overlays/toast';
 import { useAction } from '@/components/useAction';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
-import type { MachineSummary } from '@/domain/machine';
+import type { MachineSummary } from '@/domain/machines/machine';
 import { MachineError, type MachineErrorCode } from '@/interfaces/MachineLink';
 
 const FAILURE_MESSAGES: Partial<Record<MachineErrorCode, string>> = {

@@ -5,7 +5,7 @@ import { Row } from '@/components/Flex';
 import { type Option, SegmentedControl } from '@/components/forms/SegmentedControl';
 import { useAction } from '@/components/useAction';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
-import { MACHINE_LABELS, type MachineLabel, type MachineSummary } from '@/domain/machine';
+import { MACHINE_LABELS, type MachineLabel, type MachineSummary } from '@/domain/machines/machine';
 
 type LabelChoice = MachineLabel | 'none';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
-import { isBatteryLow } from '@/domain/battery';
-import type { MachineSummary } from '@/domain/machine';
+import { isBatteryLow } from '@/domain/machines/battery';
+import type { MachineSummary } from '@/domain/machines/machine';
 
 export function LowBatteryBanner({ machine }: { machine: MachineSummary }): ReactNode {
   if (!isBatteryLow(machine.batteryPct)) return null;

@@ -12,7 +12,7 @@ import { useAction } from '@/components/useAction';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
 import { formatDay } from '@/domain/dates';
 import { MACHINE_TYPE_LABELS } from '@/domain/labels';
-import type { MachineSummary } from '@/domain/machine';
+import type { MachineSummary } from '@/domain/machines/machine';
 import type { Units } from '@/domain/units';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useUnits } from '@/hooks/useUnits';

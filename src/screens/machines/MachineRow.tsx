@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { RoundIcon } from '@/components/RoundIcon';
 import { SPACING } from '@/constants/layout';
 import { MACHINE_TYPE_LABELS } from '@/domain/labels';
-import type { MachineSummary } from '@/domain/machine';
+import type { MachineSummary } from '@/domain/machines/machine';
 import { joinDetails } from '@/domain/text';
 import { ConnectionButton } from './ConnectionButton';
 import { MACHINE_ICONS, STATUS_BADGES } from './machineAppearance';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
 import { useSizeClass } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
-import type { MachineSummary } from '@/domain/machine';
+import type { MachineSummary } from '@/domain/machines/machine';
 
 interface MachineSectionProps {
   title: string;

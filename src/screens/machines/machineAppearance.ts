@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/constants/colors';
 import type { MachineType } from '@/domain/entities';
-import type { ConnectionStatus } from '@/domain/machine';
+import type { ConnectionStatus } from '@/domain/machines/machine';
 
 export const MACHINE_ICONS: Record<MachineType, IconName> = {
   sprint: 'speedometer',

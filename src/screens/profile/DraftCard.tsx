@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/Flex';
 import { createMetric, MetricGrid } from '@/components/MetricGrid';
 import { Touchable } from '@/components/Touchable';
 import { countDistinctLoads, listProfileWarnings, MIN_DISTINCT_LOAD_COUNT } from '@/domain/profile';
-import type { ProfileDraft } from '@/domain/profileDraft';
+import type { ProfileDraft } from '@/domain/profiles/profileDraft';
 import { useUnits } from '@/hooks/useUnits';
 import type { BadgeContent } from '@/screens/control/laneText';
 

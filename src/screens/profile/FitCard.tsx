@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { createMetric, MetricGrid } from '@/components/MetricGrid';
 import { useSizeClass } from '@/components/theme';
 import type { Profile, ProfileFit, ProfilePoint } from '@/domain/entities';
-import { calculateDecrementLoad } from '@/domain/load';
+import { calculateDecrementLoad } from '@/domain/training/load';
 import { useUnits } from '@/hooks/useUnits';
 
 interface FitCardProps {

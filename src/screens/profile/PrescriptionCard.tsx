@@ -10,8 +10,8 @@ import { ValueText } from '@/components/ValueText';
 import { SIZES } from '@/constants/layout';
 import type { ProfileFit } from '@/domain/entities';
 import { FIELD_LIMITS } from '@/domain/fieldLimits';
-import { calculateDecrementLoad } from '@/domain/load';
-import { getTrainingZoneLabel } from '@/domain/trainingZone';
+import { getTrainingZoneLabel } from '@/domain/profiles/trainingZone';
+import { calculateDecrementLoad } from '@/domain/training/load';
 import { useUnits } from '@/hooks/useUnits';
 
 const DECREMENT_STEP_PCT = 5;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useSizeClass } from '@/components/theme';
-import { formatBodyMass } from '@/domain/athleteText';
+import { formatBodyMass } from '@/domain/athletes/athleteText';
 import { formatCount, joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
 import { MachineChip } from '@/screens/control/MachineChip';

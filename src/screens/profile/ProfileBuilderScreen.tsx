@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import type { RunChoices } from '@/domain/profileDraft';
+import type { RunChoices } from '@/domain/profiles/profileDraft';
 import { SessionContext, useTrainingSession } from '@/screens/control/SessionContext';
 import { useControlScreen } from '@/screens/control/useControlScreen';
 import type { ScreenProps } from '@/screens/routes';

@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { useSizeClass } from '@/components/theme';
 import { formatElapsedTime } from '@/domain/dates';
 import type { Timestamp } from '@/domain/entities';
-import { formatDayAndTime } from '@/domain/historyText';
+import { formatDayAndTime } from '@/domain/results/historyText';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useSessionState } from '@/screens/control/SessionContext';
 import { isFocusedLaneRecording } from '@/screens/live/selectors';

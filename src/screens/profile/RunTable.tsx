@@ -9,7 +9,7 @@ import { useColors } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
 import { ValueText } from '@/components/ValueText';
 import { RADIUS, SIZES, SPACING } from '@/constants/layout';
-import type { ProfileRun } from '@/domain/profileDraft';
+import type { ProfileRun } from '@/domain/profiles/profileDraft';
 import { useUnits } from '@/hooks/useUnits';
 import { useSessionState } from '@/screens/control/SessionContext';
 import { isFocusedLaneRecording } from '@/screens/live/selectors';

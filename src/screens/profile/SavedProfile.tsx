@@ -11,7 +11,7 @@ import { ValueTable } from '@/components/ValueTable';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
 import type { ProfileListItem } from '@/database/repositories/ProfileRepository';
 import { formatDate } from '@/domain/dates';
-import { PEAK_POWER_DECREMENT_PCT } from '@/domain/trainingZone';
+import { PEAK_POWER_DECREMENT_PCT } from '@/domain/profiles/trainingZone';
 import { useUnits } from '@/hooks/useUnits';
 import { ResponsiveColumns } from '@/screens/athletes/ResponsiveColumns';
 import { FitCard } from './FitCard';

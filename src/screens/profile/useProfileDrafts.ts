@@ -4,8 +4,12 @@ import { useConfirmation } from '@/components/overlays/OverlayContext';
 import { showErrorToast, showToast } from '@/components/overlays/toast';
 import { useAction } from '@/components/useAction';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
-import { isRepInProgress } from '@/domain/controlStatus';
-import { createProfileDraft, type ProfileDraft, type RunChoices } from '@/domain/profileDraft';
+import { isRepInProgress } from '@/domain/machines/controlStatus';
+import {
+  createProfileDraft,
+  type ProfileDraft,
+  type RunChoices,
+} from '@/domain/profiles/profileDraft';
 import { formatCount } from '@/domain/text';
 import { useSessionState, useTrainingSession } from '@/screens/control/SessionContext';
 import { useStackNavigation } from '@/screens/routes';

@@ -5,7 +5,7 @@ import { showToast } from '@/components/overlays/toast';
 import { useAction } from '@/components/useAction';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
-import type { RosterAthlete } from '@/domain/rosterRows';
+import type { RosterAthlete } from '@/domain/rosters/rosterRows';
 import { formatCount } from '@/domain/text';
 import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 

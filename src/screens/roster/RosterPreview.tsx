@@ -12,7 +12,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SIZES, SPACING } from '@/constants/layout';
 import { findDuplicates, type RosterError } from '@/domain/roster';
-import type { RosterAthlete } from '@/domain/rosterRows';
+import type { RosterAthlete } from '@/domain/rosters/rosterRows';
 import { useAthletes } from '@/hooks/athleteQueries';
 import { useStackNavigation } from '@/screens/routes';
 import { RosterImportButton } from './RosterImportButton';

@@ -6,9 +6,9 @@ import { Column, Row } from '@/components/Flex';
 import { CheckboxRow } from '@/components/forms/CheckboxRow';
 import { RoundIcon } from '@/components/RoundIcon';
 import { SPACING } from '@/constants/layout';
-import { formatBodyMass } from '@/domain/athleteText';
+import { formatBodyMass } from '@/domain/athletes/athleteText';
 import type { DuplicateSource, RosterError } from '@/domain/roster';
-import type { RosterAthlete } from '@/domain/rosterRows';
+import type { RosterAthlete } from '@/domain/rosters/rosterRows';
 import { joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
 

@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useAction } from '@/components/useAction';
 import { useAppServices } from '@/contexts/AppServicesContext';
-import { MAX_ROSTER_BYTES, ROSTER_TOO_LARGE_MESSAGE } from '@/domain/rosterTable';
+import { MAX_ROSTER_BYTES, ROSTER_TOO_LARGE_MESSAGE } from '@/domain/rosters/rosterTable';
 import { ResponsiveColumns } from '@/screens/athletes/ResponsiveColumns';
 import { RosterColumnsCard } from './RosterColumnsCard';
 

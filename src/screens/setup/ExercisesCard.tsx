@@ -6,7 +6,7 @@ import { DividedList } from '@/components/DividedList';
 import { EmptyState } from '@/components/EmptyState';
 import { CheckboxRow } from '@/components/forms/CheckboxRow';
 import type { Exercise } from '@/domain/entities';
-import { formatExerciseSummary } from '@/domain/exerciseSummary';
+import { formatExerciseSummary } from '@/domain/exercises/exerciseSummary';
 import { useUnits } from '@/hooks/useUnits';
 import { ExerciseFormSheet } from '@/screens/exercises/ExerciseFormSheet';
 

@@ -6,7 +6,7 @@ import { DividedList } from '@/components/DividedList';
 import { CheckboxRow } from '@/components/forms/CheckboxRow';
 import { RoundIcon } from '@/components/RoundIcon';
 import { MACHINE_TYPE_LABELS } from '@/domain/labels';
-import { formatMachineName, type MachineSummary } from '@/domain/machine';
+import { formatMachineName, type MachineSummary } from '@/domain/machines/machine';
 import { joinDetails } from '@/domain/text';
 import { LowBatteryBanner } from '@/screens/machines/LowBatteryBanner';
 import { MachineSheet } from '@/screens/machines/MachineSheet';

@@ -8,7 +8,11 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { useSizeClass } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
-import { findSquadName, listDefaultSquadIds, type SquadSelection } from '@/domain/squadSelection';
+import {
+  findSquadName,
+  listDefaultSquadIds,
+  type SquadSelection,
+} from '@/domain/training/squadSelection';
 import { useObservable } from '@/hooks/useObservable';
 import { AthleteFormSheet } from '@/screens/athletes/AthleteFormSheet';
 import type { StackParamList } from '@/screens/routes';

@@ -10,8 +10,12 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { RoundIcon } from '@/components/RoundIcon';
 import { useSizeClass } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
-import { listMemberIds, type SquadSelection, toggleCollection } from '@/domain/squadSelection';
 import { getFirstName } from '@/domain/text';
+import {
+  listMemberIds,
+  type SquadSelection,
+  toggleCollection,
+} from '@/domain/training/squadSelection';
 import { MemberList } from '@/screens/athletes/collections/MemberList';
 import type { SetupOptions } from './useSetupOptions';
 

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { Collection } from '@/domain/athleteCollections';
+import type { Collection } from '@/domain/athletes/athleteCollections';
 import type { Athlete, Exercise } from '@/domain/entities';
 import { readCollections } from '@/hooks/collectionQueries';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';

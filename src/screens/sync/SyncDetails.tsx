@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/Flex';
 import { RoundIcon } from '@/components/RoundIcon';
 import { SPACING } from '@/constants/layout';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
-import { formatDayAndTime } from '@/domain/historyText';
+import { formatDayAndTime } from '@/domain/results/historyText';
 import { formatCount } from '@/domain/text';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useObservable } from '@/hooks/useObservable';

@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { type Axis, createDateAxis, createLinearAxis } from '@/domain/axes';
+import { type Axis, createDateAxis, createLinearAxis } from '@/domain/charts/axes';
 import type { Profile } from '@/domain/entities';
 import { predictSpeed } from '@/domain/profile';
 import type { ReportTheme } from './reportStyles';

@@ -1,5 +1,9 @@
 import { noop } from 'es-toolkit';
-import { type ConnectionStatus, isMachineInUse, type MachineDescription } from '@/domain/machine';
+import {
+  type ConnectionStatus,
+  isMachineInUse,
+  type MachineDescription,
+} from '@/domain/machines/machine';
 import type { CancelTimer, Clock } from '@/interfaces/Clock';
 import {
   type DiscoveredMachine,

@@ -1,7 +1,7 @@
 import { compact, isEqual, noop } from 'es-toolkit';
-import type { ControlFault, ControlStatus } from '@/domain/controlStatus';
 import type { Sample } from '@/domain/entities';
-import type { MachineLimits, MachineSettings } from '@/domain/machine';
+import type { ControlFault, ControlStatus } from '@/domain/machines/controlStatus';
+import type { MachineLimits, MachineSettings } from '@/domain/machines/machine';
 import type { CancelTimer, Clock } from '@/interfaces/Clock';
 import { MachineError } from '@/interfaces/MachineLink';
 import type { Observable, Unsubscribe } from '@/interfaces/Observable';

@@ -1,4 +1,4 @@
-import type { MachineSettings } from '@/domain/machine';
+import type { MachineSettings } from '@/domain/machines/machine';
 import { MachineError, type MachineEvent, type MachineLink } from '@/interfaces/MachineLink';
 import type { Observable } from '@/interfaces/Observable';
 import { Store } from '@/services/Store';

@@ -7,7 +7,7 @@ import {
   type MachineLabel,
   type MachineSummary,
   type RememberedMachine,
-} from '@/domain/machine';
+} from '@/domain/machines/machine';
 import type { Clock } from '@/interfaces/Clock';
 import {
   type DiscoveredMachine,

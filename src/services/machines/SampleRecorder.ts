@@ -1,8 +1,8 @@
 import type { Sample } from '@/domain/entities';
-import type { MachineLimits } from '@/domain/machine';
-import { dropSpikes } from '@/domain/machineLimits';
+import type { MachineLimits } from '@/domain/machines/machine';
+import { dropSpikes } from '@/domain/machines/machineLimits';
+import { SynchroMerger } from '@/domain/machines/SynchroMerger';
 import { MAX_SAMPLE_COUNT } from '@/domain/samples';
-import { SynchroMerger } from '@/domain/SynchroMerger';
 import type { Clock } from '@/interfaces/Clock';
 import { Watchdog } from './Watchdog';
 

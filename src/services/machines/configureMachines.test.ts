@@ -1,4 +1,4 @@
-import type { MachineSettings } from '@/domain/machine';
+import type { MachineSettings } from '@/domain/machines/machine';
 import { LOCAL_SETTINGS, MACHINE_LIMITS } from '@dev/simulator/machineCatalog';
 import { configureMachines } from './configureMachines';
 

@@ -1,6 +1,6 @@
 import { isEqualWith } from 'es-toolkit';
-import type { MachineLimits, MachineSettings } from '@/domain/machine';
-import { findSettingsViolation } from '@/domain/machineSettings';
+import type { MachineLimits, MachineSettings } from '@/domain/machines/machine';
+import { findSettingsViolation } from '@/domain/machines/machineSettings';
 import { MachineError } from '@/interfaces/MachineLink';
 import type { MachineDriver } from './MachineDriver';
 

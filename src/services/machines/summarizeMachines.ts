@@ -1,5 +1,5 @@
 import { sortBy, uniqBy } from 'es-toolkit';
-import type { MachineSummary, RememberedMachine } from '@/domain/machine';
+import type { MachineSummary, RememberedMachine } from '@/domain/machines/machine';
 import type { DiscoveredMachine } from '@/interfaces/MachineLink';
 import type { MachineConnection } from './MachineConnection';
 

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
-import { type ControlStatus, isRepInProgress } from '@/domain/controlStatus';
 import type { BodySide, Mode } from '@/domain/entities';
-import type { MachineSettings } from '@/domain/machine';
+import { type ControlStatus, isRepInProgress } from '@/domain/machines/controlStatus';
+import type { MachineSettings } from '@/domain/machines/machine';
 import type { Unsubscribe } from '@/interfaces/Observable';
 import type { MachineController, Recording } from '@/services/machines/MachineController';
 import type { MachineRegistry } from '@/services/machines/MachineRegistry';

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 import type { BodySide, Mode } from '@/domain/entities';
-import { LOAD_STEP_KG, roundLoad, type VariableCurve } from '@/domain/load';
+import { LOAD_STEP_KG, roundLoad, type VariableCurve } from '@/domain/training/load';
 import type { Lane } from './Lane';
 import type { ManualValues } from './ManualSettings';
 import { listLaneMachines, planLane, type SessionContext } from './planLane';

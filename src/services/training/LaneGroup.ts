@@ -1,7 +1,7 @@
 import { countBy, minBy, sortBy, without } from 'es-toolkit';
 import type { Exercise } from '@/domain/entities';
-import type { MachineSummary } from '@/domain/machine';
-import { listValidReps } from '@/domain/sessionResults';
+import type { MachineSummary } from '@/domain/machines/machine';
+import { listValidReps } from '@/domain/results/sessionResults';
 import { assignMachines } from './assignMachines';
 import { AthleteQueues } from './AthleteQueues';
 import { Lane, type LaneDependencies } from './Lane';

@@ -1,6 +1,6 @@
 import type { Mode } from '@/domain/entities';
-import type { VariableCurve } from '@/domain/load';
-import type { RepPlanInput } from '@/domain/repPlan';
+import type { VariableCurve } from '@/domain/training/load';
+import type { RepPlanInput } from '@/domain/training/repPlan';
 
 interface SettingsScope {
   athleteId: string;

@@ -4,7 +4,7 @@ import type { Repositories } from '@/database/createRepositories';
 import type { Database } from '@/database/Database';
 import type { TableName } from '@/database/schema';
 import type { Rep, RepWithSamples, Session } from '@/domain/entities';
-import { PROFILE_EXERCISE } from '@/domain/profileExercise';
+import { PROFILE_EXERCISE } from '@/domain/profiles/profileExercise';
 import type { Clock } from '@/interfaces/Clock';
 import type { Observable, Unsubscribe } from '@/interfaces/Observable';
 import { Store } from '@/services/Store';

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { POINT_SIZE } from '@/domain/liveTrace';
+import { POINT_SIZE } from '@/domain/charts/liveTrace';
 import { MAX_POINT_COUNT, TraceBuffer } from './TraceBuffer';
 
 const SAMPLE_RATE_HZ = 333;

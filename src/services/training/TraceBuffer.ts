@@ -1,6 +1,11 @@
+import { ONSET_SPEED_MS } from '@/domain/analysis/motion';
+import {
+  POINT_OFFSETS,
+  POINT_SIZE,
+  type TraceFrame,
+  type TraceSource,
+} from '@/domain/charts/liveTrace';
 import type { Sample } from '@/domain/entities';
-import { POINT_OFFSETS, POINT_SIZE, type TraceFrame, type TraceSource } from '@/domain/liveTrace';
-import { ONSET_SPEED_MS } from '@/domain/motion';
 import { Store } from '@/services/Store';
 
 export const MAX_POINT_COUNT = 400;

@@ -1,4 +1,4 @@
-import { PROFILE_EXERCISE } from '@/domain/profileExercise';
+import { PROFILE_EXERCISE } from '@/domain/profiles/profileExercise';
 import { buildSession } from '@tests/support/factories';
 import {
   AMARA,

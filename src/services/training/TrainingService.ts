@@ -3,7 +3,7 @@ import { compact, difference, noop, uniq, xor } from 'es-toolkit';
 import { createSerialQueue } from '@/domain/createSerialQueue';
 import { toTimestamp } from '@/domain/dates';
 import type { Session } from '@/domain/entities';
-import { PROFILE_EXERCISE } from '@/domain/profileExercise';
+import { PROFILE_EXERCISE } from '@/domain/profiles/profileExercise';
 import type { Device } from '@/interfaces/Device';
 import type { Observable, Unsubscribe } from '@/interfaces/Observable';
 import type { MachineRegistry } from '@/services/machines/MachineRegistry';

@@ -1,5 +1,5 @@
 import type { Exercise } from '@/domain/entities';
-import type { MachineSettings } from '@/domain/machine';
+import type { MachineSettings } from '@/domain/machines/machine';
 import { buildAthlete, buildExercise, buildProfile, buildTarget } from '@tests/support/factories';
 import {
   AMARA,

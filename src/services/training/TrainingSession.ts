@@ -2,7 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { intersection } from 'es-toolkit';
 import { toTimestamp } from '@/domain/dates';
 import type { Rep } from '@/domain/entities';
-import { isMachineInUse } from '@/domain/machine';
+import { isMachineInUse } from '@/domain/machines/machine';
 import type { Clock } from '@/interfaces/Clock';
 import type { Observable, Unsubscribe } from '@/interfaces/Observable';
 import type { MachineRegistry } from '@/services/machines/MachineRegistry';

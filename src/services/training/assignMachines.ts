@@ -1,7 +1,7 @@
 import { compact, partition, sortBy } from 'es-toolkit';
 import type { Exercise } from '@/domain/entities';
-import { MACHINE_LABELS, type MachineSummary } from '@/domain/machine';
-import { selectMachines } from '@/domain/machineSelection';
+import { MACHINE_LABELS, type MachineSummary } from '@/domain/machines/machine';
+import { selectMachines } from '@/domain/machines/machineSelection';
 import type { Lane } from './Lane';
 
 /** Returns the ids of machines A and B if the lane's exercise and machine belong to that pair. */

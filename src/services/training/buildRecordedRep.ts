@@ -1,7 +1,7 @@
+import { calculateFinishTime } from '@/domain/analysis/finishTime';
 import type { Athlete, Exercise, Rep, RepWithSamples } from '@/domain/entities';
-import { calculateFinishTime } from '@/domain/finishTime';
 import { calculateRepMetrics } from '@/domain/repMetrics';
-import { MIN_VALID_SAMPLE_COUNT } from '@/domain/repValidity';
+import { MIN_VALID_SAMPLE_COUNT } from '@/domain/results/repValidity';
 import { encodeSamples } from '@/domain/samples';
 import type { Recording } from '@/services/machines/MachineController';
 

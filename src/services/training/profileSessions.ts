@@ -2,7 +2,7 @@ import { v5 as createNameBasedId } from 'uuid';
 import { z } from 'zod';
 import type { Repositories } from '@/database/createRepositories';
 import type { LocalKey } from '@/database/localValues';
-import type { ProfileDraft, RunChoices } from '@/domain/profileDraft';
+import type { ProfileDraft, RunChoices } from '@/domain/profiles/profileDraft';
 import type { TrainingService } from './TrainingService';
 import type { TrainingSession } from './TrainingSession';
 

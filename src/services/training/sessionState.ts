@@ -1,4 +1,3 @@
-import type { ArmProblem } from '@/domain/armProblem';
 import type {
   Athlete,
   BodySide,
@@ -11,8 +10,9 @@ import type {
   Target,
 } from '@/domain/entities';
 import type { NumberRange } from '@/domain/fieldLimits';
-import type { LoadSource, VariableCurve } from '@/domain/load';
-import type { MachineSettings, MachineSummary } from '@/domain/machine';
+import type { MachineSettings, MachineSummary } from '@/domain/machines/machine';
+import type { ArmProblem } from '@/domain/training/armProblem';
+import type { LoadSource, VariableCurve } from '@/domain/training/load';
 import type { ControllerState } from '@/services/machines/MachineController';
 import type { TraceBuffer } from './TraceBuffer';
 

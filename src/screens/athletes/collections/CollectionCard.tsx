@@ -10,7 +10,7 @@ import {
   COLLECTION_LABELS,
   type CollectionKind,
   listMembers,
-} from '@/domain/athleteCollections';
+} from '@/domain/athletes/athleteCollections';
 import { formatCount } from '@/domain/text';
 import type { AthleteDirectory } from '@/hooks/athleteQueries';
 

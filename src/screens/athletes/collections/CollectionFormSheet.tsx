@@ -15,7 +15,7 @@ import {
   createCollectionFormSchema,
   listMembers,
   MEMBERSHIP_FIELDS,
-} from '@/domain/athleteCollections';
+} from '@/domain/athletes/athleteCollections';
 import { formatCount } from '@/domain/text';
 import type { AthleteDirectory } from '@/hooks/athleteQueries';
 import { MemberList } from './MemberList';

@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Column, Row } from '@/components/Flex';
 import { CheckboxRow } from '@/components/forms/CheckboxRow';
 import { SearchField } from '@/components/forms/SearchField';
-import { filterAthletes } from '@/domain/athleteFilter';
+import { filterAthletes } from '@/domain/athletes/athleteFilter';
 import type { Athlete } from '@/domain/entities';
 
 interface MemberListProps {

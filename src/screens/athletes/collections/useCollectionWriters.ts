@@ -1,5 +1,5 @@
 import { useCoachServices } from '@/contexts/CoachServicesContext';
-import type { CollectionKind } from '@/domain/athleteCollections';
+import type { CollectionKind } from '@/domain/athletes/athleteCollections';
 import type { SyncedRecord } from '@/domain/entities';
 
 interface CollectionWriter {

@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/Flex';
 import { MetricGrid } from '@/components/MetricGrid';
 import { useSizeClass } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
-import { formatBodyMass } from '@/domain/athleteText';
+import { formatBodyMass } from '@/domain/athletes/athleteText';
 import type { Athlete } from '@/domain/entities';
 import { joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';

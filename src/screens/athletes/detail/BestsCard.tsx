@@ -8,7 +8,7 @@ import { ValueText } from '@/components/ValueText';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import { formatDay } from '@/domain/dates';
 import type { Rep } from '@/domain/entities';
-import { formatRepConditions } from '@/domain/historyText';
+import { formatRepConditions } from '@/domain/results/historyText';
 import { useUnits } from '@/hooks/useUnits';
 import { useStackNavigation } from '@/screens/routes';
 

@@ -1,8 +1,8 @@
 import { createMetric, type Metric } from '@/components/MetricGrid';
-import type { TargetValues } from '@/domain/athleteTargets';
+import type { TargetValues } from '@/domain/athletes/athleteTargets';
 import { formatFieldNumber } from '@/domain/fieldSchemas';
-import { calculateDecrementLoad } from '@/domain/load';
-import { PEAK_POWER_DECREMENT_PCT } from '@/domain/trainingZone';
+import { PEAK_POWER_DECREMENT_PCT } from '@/domain/profiles/trainingZone';
+import { calculateDecrementLoad } from '@/domain/training/load';
 import type { Units } from '@/domain/units';
 import type { AthleteOverview } from './readAthleteOverview';
 

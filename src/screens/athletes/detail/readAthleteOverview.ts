@@ -1,9 +1,9 @@
 import type { Repositories } from '@/database/createRepositories';
 import type { ProfileListItem } from '@/database/repositories/ProfileRepository';
 import type { SessionSummary } from '@/database/repositories/SessionRepository';
-import { type ExerciseTarget, listExerciseTargets } from '@/domain/athleteTargets';
+import { type ExerciseTarget, listExerciseTargets } from '@/domain/athletes/athleteTargets';
 import type { Athlete, Group, Rep, Tag } from '@/domain/entities';
-import { shouldSuggestNewProfile } from '@/domain/profileDeviation';
+import { shouldSuggestNewProfile } from '@/domain/profiles/profileDeviation';
 
 export interface AthleteOverview {
   athlete: Athlete;

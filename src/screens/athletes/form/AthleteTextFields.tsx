@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { Column, Row } from '@/components/Flex';
 import { FormTextField } from '@/components/forms/FormTextField';
-import type { AthleteFormOutput, AthleteFormValues } from '@/domain/athleteForm';
+import type { AthleteFormOutput, AthleteFormValues } from '@/domain/athletes/athleteForm';
 import { useUnits } from '@/hooks/useUnits';
 
 interface AthleteTextFieldsProps {

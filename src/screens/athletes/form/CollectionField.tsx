@@ -11,13 +11,13 @@ import {
   COLLECTION_LABELS,
   type Collection,
   type CollectionKind,
-} from '@/domain/athleteCollections';
+} from '@/domain/athletes/athleteCollections';
 import {
   addDraftName,
   type AthleteFormOutput,
   type AthleteFormValues,
   type CollectionSelection,
-} from '@/domain/athleteForm';
+} from '@/domain/athletes/athleteForm';
 import { MAX_NAME_LENGTH } from '@/domain/fieldLimits';
 
 interface CollectionFieldProps {

@@ -7,8 +7,8 @@ import { ListRow } from '@/components/ListRow';
 import { useColors } from '@/components/theme';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { AthleteListItem } from '@/database/repositories/AthleteRepository';
-import { type Collection, isMember } from '@/domain/athleteCollections';
-import { formatBodyMass } from '@/domain/athleteText';
+import { type Collection, isMember } from '@/domain/athletes/athleteCollections';
+import { formatBodyMass } from '@/domain/athletes/athleteText';
 import { joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
 

@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { useSizeClass } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
 import type { AthleteListItem } from '@/database/repositories/AthleteRepository';
-import type { Collection } from '@/domain/athleteCollections';
+import type { Collection } from '@/domain/athletes/athleteCollections';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { AthleteRow } from './AthleteRow';
 

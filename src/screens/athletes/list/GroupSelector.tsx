@@ -5,7 +5,7 @@ import { DividedList } from '@/components/DividedList';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/overlays/Sheet';
-import { type Collection, listMembers } from '@/domain/athleteCollections';
+import { type Collection, listMembers } from '@/domain/athletes/athleteCollections';
 import { formatCount } from '@/domain/text';
 import type { AthleteDirectory } from '@/hooks/athleteQueries';
 import { useStackNavigation } from '@/screens/routes';

@@ -1,8 +1,8 @@
 import { xor } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import type { AthleteListItem } from '@/database/repositories/AthleteRepository';
-import type { Collection } from '@/domain/athleteCollections';
-import { filterAthletes } from '@/domain/athleteFilter';
+import type { Collection } from '@/domain/athletes/athleteCollections';
+import { filterAthletes } from '@/domain/athletes/athleteFilter';
 import type { AthleteDirectory } from '@/hooks/athleteQueries';
 
 export interface AthleteFilterState {

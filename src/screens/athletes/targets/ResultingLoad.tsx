@@ -6,11 +6,11 @@ import { Column, Row } from '@/components/Flex';
 import { useColors } from '@/components/theme';
 import { ValueText } from '@/components/ValueText';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { formatProblem } from '@/domain/armProblem';
-import type { ExerciseTarget } from '@/domain/athleteTargets';
-import { calculateLoad } from '@/domain/load';
-import { formatLoadSource, formatSynchroLoad } from '@/domain/loadText';
+import type { ExerciseTarget } from '@/domain/athletes/athleteTargets';
 import { getFirstName, joinDetails } from '@/domain/text';
+import { formatProblem } from '@/domain/training/armProblem';
+import { calculateLoad } from '@/domain/training/load';
+import { formatLoadSource, formatSynchroLoad } from '@/domain/training/loadText';
 import { useUnits } from '@/hooks/useUnits';
 
 function LoadPanel({ loadKg, caption }: { loadKg: number | null; caption: string }): ReactNode {

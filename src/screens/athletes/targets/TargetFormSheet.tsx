@@ -17,9 +17,9 @@ import {
   TARGET_METHOD_FIELDS,
   type TargetMethod,
   type TargetValues,
-} from '@/domain/athleteTargets';
-import { canProfilePrescribe } from '@/domain/load';
+} from '@/domain/athletes/athleteTargets';
 import { getFirstName } from '@/domain/text';
+import { canProfilePrescribe } from '@/domain/training/load';
 import { useUnits } from '@/hooks/useUnits';
 import { ResultingLoad } from './ResultingLoad';
 

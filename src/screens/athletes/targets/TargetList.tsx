@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { DividedList } from '@/components/DividedList';
-import type { ExerciseTarget } from '@/domain/athleteTargets';
+import type { ExerciseTarget } from '@/domain/athletes/athleteTargets';
 import { TargetRow } from './TargetRow';
 
 export interface TargetListProps {

@@ -4,9 +4,9 @@ import { Badge } from '@/components/Badge';
 import { Column } from '@/components/Flex';
 import { ListRow } from '@/components/ListRow';
 import { ValueText } from '@/components/ValueText';
-import { type ExerciseTarget, formatTarget } from '@/domain/athleteTargets';
-import { formatExerciseSummary } from '@/domain/exerciseSummary';
-import { calculateLoad, type LoadProblem } from '@/domain/load';
+import { type ExerciseTarget, formatTarget } from '@/domain/athletes/athleteTargets';
+import { formatExerciseSummary } from '@/domain/exercises/exerciseSummary';
+import { calculateLoad, type LoadProblem } from '@/domain/training/load';
 import { useUnits } from '@/hooks/useUnits';
 
 const PROBLEM_LABELS: Record<LoadProblem['type'], string> = {

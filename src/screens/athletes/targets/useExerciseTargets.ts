@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type ExerciseTarget, listExerciseTargets } from '@/domain/athleteTargets';
+import { type ExerciseTarget, listExerciseTargets } from '@/domain/athletes/athleteTargets';
 import type { Athlete } from '@/domain/entities';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 

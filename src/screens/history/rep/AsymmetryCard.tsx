@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { ValueTable, type ValueTableRow } from '@/components/ValueTable';
-import { calculateAsymmetryPct } from '@/domain/asymmetry';
+import { calculateAsymmetryPct } from '@/domain/analysis/asymmetry';
+import { calculateTurnPhases, type TurnPhases } from '@/domain/analysis/turnPhases';
 import type { RepWithSamples } from '@/domain/entities';
 import { decodeSamples } from '@/domain/samples';
-import { calculateTurnPhases, type TurnPhases } from '@/domain/turnPhases';
 import type { Units } from '@/domain/units';
 import { useUnits } from '@/hooks/useUnits';
 import { Explanation } from './Explanation';

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { QueryView } from '@/components/QueryView';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import type { Athlete, Rep } from '@/domain/entities';
-import { formatDayAndTime, formatRepConditions } from '@/domain/historyText';
+import { formatDayAndTime, formatRepConditions } from '@/domain/results/historyText';
 import { joinDetails } from '@/domain/text';
 import { useBest } from '@/hooks/repQueries';
 import { usePagedQuery } from '@/hooks/usePagedQuery';

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { createMetric, type Metric, MetricGrid } from '@/components/MetricGrid';
-import type { Rep, Sample } from '@/domain/entities';
 import {
   calculateForceVelocity,
   type ForceVelocityFailure,
   type ForceVelocityProfile,
   MAX_LIGHT_LOAD_PCT,
-} from '@/domain/forceVelocity';
+} from '@/domain/analysis/forceVelocity';
+import type { Rep, Sample } from '@/domain/entities';
 import type { Units } from '@/domain/units';
 import { useUnits } from '@/hooks/useUnits';
 import { Explanation } from './Explanation';

@@ -9,7 +9,7 @@ import {
   calculateProfileDeviation,
   formatProfileDeviation,
   getTotalLoad,
-} from '@/domain/profileDeviation';
+} from '@/domain/profiles/profileDeviation';
 import { useUnits } from '@/hooks/useUnits';
 import { useOpenTraining } from '../useOpenTraining';
 import type { RepReport } from './useRepReport';

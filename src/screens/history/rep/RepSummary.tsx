@@ -6,7 +6,7 @@ import { createMetric, type Metric, MetricGrid } from '@/components/MetricGrid';
 import { useSizeClass } from '@/components/theme';
 import { ValueText } from '@/components/ValueText';
 import type { Rep } from '@/domain/entities';
-import { formatRepConditions } from '@/domain/historyText';
+import { formatRepConditions } from '@/domain/results/historyText';
 import type { Units } from '@/domain/units';
 import { useUnits } from '@/hooks/useUnits';
 import { RepBadge } from '../RepBadge';

@@ -1,4 +1,4 @@
-import type { TurnPhases } from '@/domain/turnPhases';
+import type { TurnPhases } from '@/domain/analysis/turnPhases';
 import type { Quantity } from '@/domain/units';
 
 export const TURN_PHASE_FIELDS: { key: keyof TurnPhases; label: string; quantity: Quantity }[] = [

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Repositories } from '@/database/createRepositories';
-import { findOppositeSideRep } from '@/domain/asymmetry';
+import { findOppositeSideRep } from '@/domain/analysis/asymmetry';
 import type { Athlete, Profile, Rep, RepWithSamples } from '@/domain/entities';
-import { findProfileForRep, shouldSuggestNewProfile } from '@/domain/profileDeviation';
+import { findProfileForRep, shouldSuggestNewProfile } from '@/domain/profiles/profileDeviation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { isActiveElsewhere } from '../isActiveElsewhere';
 

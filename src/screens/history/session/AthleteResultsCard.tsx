@@ -9,8 +9,12 @@ import { useColors } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
 import { formatTimeOfDay } from '@/domain/dates';
 import type { Rep } from '@/domain/entities';
-import { formatRepConditions } from '@/domain/historyText';
-import { type AthleteResults, listValidReps, type RepResult } from '@/domain/sessionResults';
+import { formatRepConditions } from '@/domain/results/historyText';
+import {
+  type AthleteResults,
+  listValidReps,
+  type RepResult,
+} from '@/domain/results/sessionResults';
 import { formatCount, joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
 import { useStackNavigation } from '@/screens/routes';

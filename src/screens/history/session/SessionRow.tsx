@@ -10,7 +10,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import type { SessionSummary } from '@/database/repositories/SessionRepository';
 import { formatTimeOfDay } from '@/domain/dates';
 import type { Timestamp } from '@/domain/entities';
-import { getSessionTitle } from '@/domain/historyText';
+import { getSessionTitle } from '@/domain/results/historyText';
 import { formatCount, joinDetails } from '@/domain/text';
 import { RepSpeed } from '../RepSpeed';
 

@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/Flex';
 import { createMetric, type Metric, MetricGrid } from '@/components/MetricGrid';
 import { useSizeClass } from '@/components/theme';
 import { useAppServices } from '@/contexts/AppServicesContext';
-import { formatDayAndTime, getSessionTitle } from '@/domain/historyText';
+import { formatDayAndTime, getSessionTitle } from '@/domain/results/historyText';
 import { joinDetails } from '@/domain/text';
 import type { Units } from '@/domain/units';
 import { useUnits } from '@/hooks/useUnits';

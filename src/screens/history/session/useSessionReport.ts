@@ -2,7 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { union, uniq } from 'es-toolkit';
 import type { Repositories } from '@/database/createRepositories';
 import type { Rep, Session } from '@/domain/entities';
-import { type AthleteResults, groupSessionResults, listValidReps } from '@/domain/sessionResults';
+import {
+  type AthleteResults,
+  groupSessionResults,
+  listValidReps,
+} from '@/domain/results/sessionResults';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { isActiveElsewhere } from '../isActiveElsewhere';
 

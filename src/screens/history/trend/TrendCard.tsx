@@ -12,7 +12,7 @@ import {
   formatChangePct,
   getSignedLoad,
   type TrendMetric,
-} from '@/domain/trend';
+} from '@/domain/results/trend';
 import type { Quantity, Unit } from '@/domain/units';
 import { useUnits } from '@/hooks/useUnits';
 

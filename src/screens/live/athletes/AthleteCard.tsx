@@ -10,7 +10,7 @@ import { useColors } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
 import { ValueText } from '@/components/ValueText';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { formatRepLoad } from '@/domain/historyText';
+import { formatRepLoad } from '@/domain/results/historyText';
 import { getFirstName, joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
 import { useSessionState } from '@/screens/control/SessionContext';

@@ -1,8 +1,8 @@
 import { groupBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import type { Athlete, Rep, Timestamp } from '@/domain/entities';
-import { rankAthletes } from '@/domain/ranking';
-import { listValidReps } from '@/domain/sessionResults';
+import { rankAthletes } from '@/domain/results/ranking';
+import { listValidReps } from '@/domain/results/sessionResults';
 import { useSessionState } from '@/screens/control/SessionContext';
 import { useRepHistory } from '../useRepHistory';
 

@@ -3,7 +3,7 @@ import { Chip } from '@/components/Chip';
 import { ChipScroller } from '@/components/ChipScroller';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/overlays/Sheet';
-import { RANKING_METRICS } from '@/domain/ranking';
+import { RANKING_METRICS } from '@/domain/results/ranking';
 import { useSessionState } from '@/screens/control/SessionContext';
 import { RankingList, type RankingProps } from './RankingList';
 import { METRIC_DESCRIPTIONS } from './rankingText';

@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { ActionSheet } from '@/components/overlays/ActionSheet';
 import { SPACING } from '@/constants/layout';
-import { RANKING_METRICS } from '@/domain/ranking';
+import { RANKING_METRICS } from '@/domain/results/ranking';
 import { joinDetails } from '@/domain/text';
 import { useSessionState } from '@/screens/control/SessionContext';
 import { RankingList, type RankingProps } from './RankingList';

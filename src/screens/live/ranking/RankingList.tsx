@@ -2,7 +2,7 @@ import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { SPACING } from '@/constants/layout';
-import { rankAthletes, type RankingMetric } from '@/domain/ranking';
+import { rankAthletes, type RankingMetric } from '@/domain/results/ranking';
 import { useSessionState } from '@/screens/control/SessionContext';
 import { selectDisplayedRep } from '../result/selectDisplayedRep';
 import { useRepHistory } from '../useRepHistory';

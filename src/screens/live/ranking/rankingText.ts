@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/Icon';
-import type { RankingMetric } from '@/domain/ranking';
-import { formatChangePct } from '@/domain/trend';
+import type { RankingMetric } from '@/domain/results/ranking';
+import { formatChangePct } from '@/domain/results/trend';
 import type { Unit, Units } from '@/domain/units';
 
 interface MetricDescription {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { useSizeClass } from '@/components/theme';
 import { SPACING } from '@/constants/layout';
-import { formatRepLoad } from '@/domain/historyText';
+import { formatRepLoad } from '@/domain/results/historyText';
 import { useUnits } from '@/hooks/useUnits';
 import { LaneTrace } from '@/screens/control/LaneTrace';
 import { LiveReadout } from '@/screens/control/LiveReadout';

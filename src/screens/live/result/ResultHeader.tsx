@@ -7,8 +7,8 @@ import { IconButton } from '@/components/IconButton';
 import { useSizeClass } from '@/components/theme';
 import { SIZES, SPACING } from '@/constants/layout';
 import type { Rep } from '@/domain/entities';
-import { formatRepConditions } from '@/domain/historyText';
-import type { RepAssessment } from '@/domain/ranking';
+import { formatRepConditions } from '@/domain/results/historyText';
+import type { RepAssessment } from '@/domain/results/ranking';
 import { joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
 import {

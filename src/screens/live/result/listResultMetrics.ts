@@ -1,8 +1,8 @@
 import { createMetric, type Metric } from '@/components/MetricGrid';
+import { calculateRepetitions } from '@/domain/analysis/repetitions';
+import { calculateTurnPhases } from '@/domain/analysis/turnPhases';
 import type { Rep, Sample } from '@/domain/entities';
-import { calculateRepetitions } from '@/domain/repetitions';
 import { calculateSplits, SPLIT_SPACING } from '@/domain/splits';
-import { calculateTurnPhases } from '@/domain/turnPhases';
 import type { Units } from '@/domain/units';
 import { createSpeedLossMetric } from '@/screens/history/createSpeedLossMetric';
 

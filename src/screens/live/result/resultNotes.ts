@@ -1,8 +1,11 @@
 import { compact } from 'es-toolkit';
 import type { ProfileFit, Rep } from '@/domain/entities';
-import { formatRepConditions } from '@/domain/historyText';
-import { calculateProfileDeviation, formatProfileDeviation } from '@/domain/profileDeviation';
-import { isTargetReached, type RepAssessment } from '@/domain/ranking';
+import {
+  calculateProfileDeviation,
+  formatProfileDeviation,
+} from '@/domain/profiles/profileDeviation';
+import { formatRepConditions } from '@/domain/results/historyText';
+import { isTargetReached, type RepAssessment } from '@/domain/results/ranking';
 import { joinDetails } from '@/domain/text';
 import type { Units } from '@/domain/units';
 

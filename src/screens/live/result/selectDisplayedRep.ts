@@ -1,5 +1,5 @@
-import { isRepInProgress } from '@/domain/controlStatus';
 import type { Rep } from '@/domain/entities';
+import { isRepInProgress } from '@/domain/machines/controlStatus';
 import type { SessionState } from '@/services/training/sessionState';
 
 /**

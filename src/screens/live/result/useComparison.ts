@@ -6,7 +6,7 @@ import {
   findBestAtLoad,
   type LoadCondition,
   type RepAssessment,
-} from '@/domain/ranking';
+} from '@/domain/results/ranking';
 import { useBest } from '@/hooks/repQueries';
 import { useSessionState } from '@/screens/control/SessionContext';
 import type { LaneState } from '@/services/training/sessionState';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
+import type { TraceSource } from '@/domain/charts/liveTrace';
 import type { Rep, Sample } from '@/domain/entities';
-import type { TraceSource } from '@/domain/liveTrace';
 import { decodeSamples } from '@/domain/samples';
 import { useRepWithSamples } from '@/hooks/repQueries';
 import { useSessionState } from '@/screens/control/SessionContext';

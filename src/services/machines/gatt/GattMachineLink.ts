@@ -1,4 +1,4 @@
-import type { MachineDescription, MachineSettings } from '@/domain/machine';
+import type { MachineDescription, MachineSettings } from '@/domain/machines/machine';
 import type { BleConnection } from '@/interfaces/BleTransport';
 import type { Clock } from '@/interfaces/Clock';
 import { MachineError, type MachineEvent, type MachineLink } from '@/interfaces/MachineLink';

@@ -1,7 +1,7 @@
 /** Converts between domain values and packets. Each decoder returns null for a malformed packet. */
 import { sumBy } from 'es-toolkit';
 import type { MachineType, Sample } from '@/domain/entities';
-import type { MachineLimits, MachineSettings } from '@/domain/machine';
+import type { MachineLimits, MachineSettings } from '@/domain/machines/machine';
 import { type MachineActivity, MachineError } from '@/interfaces/MachineLink';
 import {
   ACTIVITY_CODES,
