@@ -7,5 +7,4 @@ module.exports = {
   scheme,
   version,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/splash-icon.png' },
 };

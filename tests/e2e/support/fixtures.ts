@@ -3,9 +3,6 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import { createCoach, type Credentials } from '@tests/support/realServer';
 import { getDatabaseUrl } from './environment';
 
-/** Chromium's software renderer logs this when it reads the WebGL canvas; the app does not. */
-const GRAPHICS_DRIVER_PATTERN = /GL Driver Message .* GPU stall due to ReadPixels/;
-
 interface Fixtures {
   databaseUrl: string;
   /** A new subscribed coach without data. */
@@ -20,7 +17,7 @@ export const test = baseTest.extend<Fixtures>({
   expectedConsolePatterns: [
     async ({ page }, provideFixture) => {
       const messages: string[] = [];
-      const expectedPatterns = [GRAPHICS_DRIVER_PATTERN];
+      const expectedPatterns: RegExp[] = [];
       page.on('pageerror', (error) => messages.push(error.stack ?? error.message));
       page.on('console', (message) => {
         if (['error', 'warning'].includes(message.type())) messages.push(message.text());
