@@ -12,6 +12,9 @@ import { SearchField } from '@/components/forms/SearchField';
 import { filterAthletes } from '@/domain/athletes/athleteFilter';
 import type { Athlete } from '@/domain/entities';
 
+/** Drawn in the first pass. By default FlashList adds two rows per pass and measures after each. */
+const VISIBLE_ROW_COUNT = 12;
+
 interface MemberListProps {
   athletes: Athlete[];
   memberIds: string[];
@@ -83,6 +86,7 @@ export function MemberList({
     <FlashList
       data={matches}
       keyExtractor={({ id }) => id}
+      overrideProps={{ initialDrawBatchSize: VISIBLE_ROW_COUNT }}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       maintainVisibleContentPosition={{ disabled: true }}
