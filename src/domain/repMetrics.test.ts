@@ -20,6 +20,16 @@ it('removes stride ripple from the peak speed', () => {
   expect(calculateRepMetrics(samples, sprint).peakSpeedMs).toBeCloseTo(9, 1);
 });
 
+it.each([
+  ['sprint', 1.3],
+  ['changeOfDirection', 1.3],
+  ['strength', 10],
+] as const)('halves an oscillation at the %s cut-off of %d Hz', (category, cutoffHz) => {
+  const getSpeed = (timeS) => 5 + Math.cos(2 * Math.PI * cutoffHz * timeS);
+  const samples = createTrace(getSpeed, { durationS: 10 });
+  expect(calculateRepMetrics(samples, { ...sprint, category }).peakSpeedMs).toBeCloseTo(5.5, 1);
+});
+
 it('reports the same metrics for a sprint toward the machine', () => {
   const samples = createSprintTrace({ forceN: 50 });
   expect(calculateRepMetrics(negateSpeeds(samples), { ...sprint, direction: 'toward' })).toEqual(

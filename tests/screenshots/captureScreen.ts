@@ -2,6 +2,9 @@ import type { Page } from '@playwright/test';
 import { WINDOW_SIZES } from '@tests/support/windowSizes';
 
 const LAYOUT_SETTLE_MILLIS = 400;
+/** Hides the developer panel's tab and Expo's error overlay, which a release does not have. */
+const HIDDEN_TOOLS_CSS =
+  '[aria-label="Open developer panel"], #error-overlay, #error-toast { display: none !important }';
 
 /** A comma-separated subset, such as "phone-dark,tablet-light". The default is all eight. */
 const SELECTED_VARIANTS = process.env.SCREENSHOT_VARIANTS?.split(',');
@@ -20,7 +23,10 @@ export async function captureScreen(
       await page.setViewportSize(WINDOW_SIZES[sizeName]);
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(LAYOUT_SETTLE_MILLIS);
-      await page.screenshot({ path: `screenshots/${name}/${variant}.png` });
+      await page.screenshot({
+        path: `screenshots/${name}/${variant}.png`,
+        style: HIDDEN_TOOLS_CSS,
+      });
     }
   }
   await page.setViewportSize(originalSize);

@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Flex';
+import { useColors } from '@/components/theme';
 import { RADIUS, SIZES, SPACING } from '@/constants/layout';
 import { Backdrop } from './Backdrop';
 import type { PendingConfirmation } from './OverlayContext';
@@ -16,6 +17,8 @@ export function ConfirmationDialog({
   isDestructive = false,
   resolve,
 }: PendingConfirmation): ReactNode {
+  const borderColor = useColors().border;
+
   useEffect(() => {
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(title);
@@ -32,7 +35,7 @@ export function ConfirmationDialog({
 
   return (
     <Backdrop onPress={() => resolve(false)} contentStyle={styles.backdrop}>
-      <Card role="alertdialog" aria-label={title} style={styles.dialog}>
+      <Card role="alertdialog" aria-label={title} style={[styles.dialog, { borderColor }]}>
         <AppText role="heading" variant="subheading">
           {title}
         </AppText>
@@ -57,6 +60,7 @@ const styles = StyleSheet.create({
     maxWidth: SIZES.maxDialogWidth,
     padding: SPACING.xxl,
     borderRadius: RADIUS.sheet,
+    borderWidth: 1,
   },
   buttons: { marginTop: SPACING.sm },
 });

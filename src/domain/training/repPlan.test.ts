@@ -57,6 +57,16 @@ it.each<[string, Partial<RepPlanInput>]>([
   expect(planWith(input)).toMatchObject({ problem: { type }, settings: null });
 });
 
+it.each([
+  [9.9, undefined],
+  [9.91, 'unconfirmedSpeedLimit'],
+])(
+  'with v0 = 9 m/s, an assisted limit of %d m/s has the problem %s',
+  (manualSpeedLimitMs, type) => {
+    expect(planWith({ mode: 'assisted', manualSpeedLimitMs }).problem?.type).toBe(type);
+  },
+);
+
 it('offers the heaviest load whose eccentric load is within the limit', () => {
   const exercise = buildExercise({ eccentricLoadPct: 140 });
   expect(planWith({ exercise, manualLoadKg: 40 }).problem).toEqual({
