@@ -1,11 +1,12 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import {
   FONT_FAMILIES,
   type FontWeight,
+  MAX_ENLARGED_FONT_SIZE,
   MAX_FONT_SCALE,
-  MAX_SCALABLE_FONT_SIZE,
   TEXT_VARIANTS,
   type TextVariant,
 } from '@/constants/typography';
@@ -30,10 +31,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const colors = useColors();
+  const { fontSize } = TEXT_VARIANTS[variant];
   return (
     <Text
-      allowFontScaling={TEXT_VARIANTS[variant].fontSize <= MAX_SCALABLE_FONT_SIZE}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={clamp(MAX_ENLARGED_FONT_SIZE / fontSize, 1, MAX_FONT_SCALE)}
       style={[
         styles.text,
         TEXT_VARIANTS[variant],

@@ -7,10 +7,14 @@ import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { useColors } from './theme';
 
-interface BadgeProps {
+export interface BadgeContent {
   label: string;
-  tone?: Tone;
+  tone: Tone;
   icon?: IconName;
+}
+
+interface BadgeProps extends Omit<BadgeContent, 'tone'> {
+  tone?: Tone;
   isLarge?: boolean;
 }
 

@@ -65,7 +65,8 @@ export function Button({
         variant={isLarge ? 'subheading' : regularTextVariant}
         weight="semibold"
         color={foreground}
-        numberOfLines={1}
+        align="center"
+        numberOfLines={2}
       >
         {label}
       </AppText>

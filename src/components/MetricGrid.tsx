@@ -39,7 +39,7 @@ export function MetricGrid({
     >
       {metrics.map(({ label, value, unit }) => (
         <View key={label} accessible style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+          <AppText variant="caption" color="secondaryText" numberOfLines={2}>
             {label}
           </AppText>
           <ValueText value={value} unit={unit} variant={valueVariant} />
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   // The negative margin absorbs rounding, which would otherwise wrap the last third or sixth.
-  cell: { paddingRight: SPACING.xs, marginRight: -0.5 },
+  cell: { justifyContent: 'flex-end', paddingRight: SPACING.xs, marginRight: -0.5 },
 });

@@ -12,8 +12,8 @@ export const FONT_FAMILIES = {
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
 export const MAX_FONT_SCALE = 1.3;
-/** Larger text is legible as it is, and would not fit a phone if the system enlarged it. */
-export const MAX_SCALABLE_FONT_SIZE = 32;
+/** The system's font scale enlarges text up to this size. Headings and results are larger already. */
+export const MAX_ENLARGED_FONT_SIZE = 21;
 
 const { regular, semibold, bold, extrabold } = FONT_FAMILIES;
 

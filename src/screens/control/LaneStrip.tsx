@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
+import type { BadgeContent } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Flex';
 import { RoundIcon } from '@/components/RoundIcon';
@@ -14,12 +15,7 @@ import { getFirstName, joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
 import type { LaneState } from '@/services/training/sessionState';
 import { ArmButton } from './ArmButton';
-import {
-  type BadgeContent,
-  formatLaneConditions,
-  formatLaneName,
-  CONTROL_STATUS_BADGES,
-} from './laneText';
+import { formatLaneConditions, formatLaneName, CONTROL_STATUS_BADGES } from './laneText';
 import { useSessionState, useTrainingSession } from './SessionContext';
 
 /** A strip has no banners, so its status also stands for what they would say. */
@@ -57,7 +53,7 @@ export function LaneStrip({ lane }: { lane: LaneState }): ReactNode {
               variant="caption"
               weight="semibold"
               color={TONES[status.tone].foreground}
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {joinDetails([
                 isCompact ? (lane.machines[0]?.name ?? laneName) : laneName,
@@ -68,7 +64,7 @@ export function LaneStrip({ lane }: { lane: LaneState }): ReactNode {
               {athleteName}
             </AppText>
             {details.map((text) => (
-              <AppText key={text} variant="caption" color="secondaryText" numberOfLines={1}>
+              <AppText key={text} variant="caption" color="secondaryText" numberOfLines={2}>
                 {text}
               </AppText>
             ))}

@@ -1,16 +1,9 @@
-import type { IconName } from '@/components/Icon';
-import type { Tone } from '@/constants/colors';
+import type { BadgeContent } from '@/components/Badge';
 import type { ControlStatus } from '@/domain/machines/controlStatus';
 import { formatMachineName } from '@/domain/machines/machine';
 import { formatRepConditions } from '@/domain/results/historyText';
 import type { Units } from '@/domain/units';
 import type { LaneState } from '@/services/training/sessionState';
-
-export interface BadgeContent {
-  label: string;
-  tone: Tone;
-  icon?: IconName;
-}
 
 export const CONTROL_STATUS_BADGES: Record<ControlStatus, BadgeContent> = {
   disconnected: { label: 'Not connected', tone: 'warning', icon: 'bluetooth' },

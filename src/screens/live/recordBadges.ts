@@ -1,5 +1,5 @@
+import type { BadgeContent } from '@/components/Badge';
 import type { RepAssessment } from '@/domain/results/ranking';
-import type { BadgeContent } from '@/screens/control/laneText';
 
 export const RECORD_BADGES: Record<NonNullable<RepAssessment['record']>, BadgeContent> = {
   allTimeBest: { label: 'All-time best', tone: 'warning', icon: 'trophy' },

@@ -18,7 +18,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useUnits } from '@/hooks/useUnits';
 import { ConnectionButton } from './ConnectionButton';
 import { LabelControl } from './LabelControl';
-import { MACHINE_ICONS, STATUS_BADGES } from './machineAppearance';
+import { MACHINE_ICONS, CONNECTION_STATUS_BADGES } from './machineAppearance';
 
 function listMetrics(
   { firmware, batteryPct, limits, lastSeen }: MachineSummary,
@@ -66,7 +66,7 @@ export function MachineCard({ machine }: { machine: MachineSummary }): ReactNode
               {name}
             </AppText>
             <Row>
-              <Badge {...STATUS_BADGES[status]} />
+              <Badge {...CONNECTION_STATUS_BADGES[status]} />
             </Row>
           </Row>
           <AppText variant="detail" color="secondaryText">

@@ -9,7 +9,7 @@ import { MACHINE_TYPE_LABELS } from '@/domain/labels';
 import type { MachineSummary } from '@/domain/machines/machine';
 import { joinDetails } from '@/domain/text';
 import { ConnectionButton } from './ConnectionButton';
-import { MACHINE_ICONS, STATUS_BADGES } from './machineAppearance';
+import { MACHINE_ICONS, CONNECTION_STATUS_BADGES } from './machineAppearance';
 
 /** Greyed out by colour, not opacity, so that its explanation keeps its contrast. */
 function UnsupportedMachineRow({ name }: { name: string }): ReactNode {
@@ -37,7 +37,10 @@ export function MachineRow({ machine }: { machine: MachineSummary }): ReactNode 
   const subtitle =
     status === 'disconnected'
       ? MACHINE_TYPE_LABELS[type]
-      : joinDetails([STATUS_BADGES[status].label, batteryPct !== null && `${batteryPct}%`]);
+      : joinDetails([
+          CONNECTION_STATUS_BADGES[status].label,
+          batteryPct !== null && `${batteryPct}%`,
+        ]);
   return (
     <ListRow
       title={name}

@@ -1,5 +1,5 @@
+import type { BadgeContent } from '@/components/Badge';
 import type { IconName } from '@/components/Icon';
-import type { Tone } from '@/constants/colors';
 import type { MachineType } from '@/domain/entities';
 import type { ConnectionStatus } from '@/domain/machines/machine';
 
@@ -8,10 +8,7 @@ export const MACHINE_ICONS: Record<MachineType, IconName> = {
   strength: 'barbell',
 };
 
-export const STATUS_BADGES: Record<
-  ConnectionStatus,
-  { label: string; tone: Tone; icon?: IconName }
-> = {
+export const CONNECTION_STATUS_BADGES: Record<ConnectionStatus, BadgeContent> = {
   disconnected: { label: 'Not connected', tone: 'neutral' },
   connecting: { label: 'Connecting…', tone: 'primary' },
   connected: { label: 'Connected', tone: 'success', icon: 'bluetooth' },

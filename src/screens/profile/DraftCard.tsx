@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
+import { Badge, type BadgeContent } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { ProfileChart } from '@/components/charts/ProfileChart';
 import { Column, Row } from '@/components/Flex';
@@ -11,7 +11,6 @@ import { Touchable } from '@/components/Touchable';
 import { countDistinctLoads, listProfileWarnings, MIN_DISTINCT_LOAD_COUNT } from '@/domain/profile';
 import type { ProfileDraft } from '@/domain/profiles/profileDraft';
 import { useUnits } from '@/hooks/useUnits';
-import type { BadgeContent } from '@/screens/control/laneText';
 
 export function getDraftBadge(
   { fit, points, saveProblem }: ProfileDraft,

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { Badge } from '@/components/Badge';
+import { Badge, type BadgeContent } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
 import { ListRow } from '@/components/ListRow';
 import { RoundIcon } from '@/components/RoundIcon';
-import type { Tone } from '@/constants/colors';
 import { useCoachServices } from '@/contexts/CoachServicesContext';
 import { formatDay } from '@/domain/dates';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -13,7 +12,7 @@ import { useSignOut } from '@/screens/account/useSignOut';
 import { useSubscriptionCheck } from '@/screens/subscription/useSubscriptionCheck';
 import type { SubscriptionStatus } from '@/services/subscription/evaluateSubscription';
 
-const SUBSCRIPTION_STATUS_BADGES: Record<SubscriptionStatus, { label: string; tone: Tone }> = {
+const SUBSCRIPTION_STATUS_BADGES: Record<SubscriptionStatus, BadgeContent> = {
   active: { label: 'Active', tone: 'success' },
   graceEnding: { label: 'Check soon', tone: 'warning' },
   graceExpired: { label: 'Check now', tone: 'danger' },

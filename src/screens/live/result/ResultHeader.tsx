@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
+import { Badge, type BadgeContent } from '@/components/Badge';
 import { Column, Row } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
 import { useSizeClass } from '@/components/theme';
@@ -11,11 +11,7 @@ import { formatRepConditions } from '@/domain/results/historyText';
 import type { RepAssessment } from '@/domain/results/ranking';
 import { joinDetails } from '@/domain/text';
 import { useUnits } from '@/hooks/useUnits';
-import {
-  type BadgeContent,
-  CONTROL_STATUS_BADGES,
-  formatLaneConditions,
-} from '@/screens/control/laneText';
+import { CONTROL_STATUS_BADGES, formatLaneConditions } from '@/screens/control/laneText';
 import { useSessionState } from '@/screens/control/SessionContext';
 import { RepCorrectionSheet } from '@/screens/history/RepCorrectionSheet';
 import type { LaneState } from '@/services/training/sessionState';
