@@ -27,6 +27,8 @@ def database_url():
     with create_temporary_database() as url:
         # Responses must be in UTC whatever PostgreSQL's time zone is.
         execute_database_command(url, "ALTER DATABASE {database} SET timezone = 'Asia/Kolkata'")
+        # Numbers must be exact whatever PostgreSQL's output precision is.
+        execute_database_command(url, "ALTER DATABASE {database} SET extra_float_digits = 0")
         with open_transaction(url) as session:
             migrate_database(session)
         yield url

@@ -46,3 +46,13 @@ def test_push_whose_commit_fails_is_not_acknowledged(coach, settings):
 
     assert get_error(response) == (500, "internal_error")
     assert coach.pull_changes() == []
+
+
+@pytest.mark.usefixtures("failing_commit")
+def test_push_is_atomic_on_a_connection_that_a_pull_used(coach, settings):
+    with TestClient(create_app(settings), raise_server_exceptions=False) as client:
+        tablet = CoachClient(client, coach.email)
+        tablet.pull_changes()
+        tablet.send_push([build_upsert("rep"), build_upsert("tag"), build_upsert("tag")])
+
+    assert coach.pull_changes() == []

@@ -17,8 +17,8 @@ from towline_server.sync.notifications import ChangeListener
 class AppContext:
     jwt_secret: SecretStr
     engine: Engine
-    # Each of its transactions reads all tables from one snapshot.
-    snapshot_engine: Engine
+    # Shares the pool of `engine`. Runs a statement without the round trips of BEGIN and COMMIT.
+    autocommit_engine: Engine
     session_factory: SessionFactory
     mailer: Mailer
     change_listener: ChangeListener

@@ -3,8 +3,10 @@
 import zlib
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
+from select import POLLIN, poll
 from typing import cast
 
+import msgspec
 import psycopg
 from alembic import command
 from alembic.config import Config
@@ -12,8 +14,7 @@ from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from psycopg.conninfo import make_conninfo
 from psycopg.rows import DictRow, dict_row
-from sqlalchemy import URL, Connection, Engine, create_engine, exc, func, make_url, select
-from sqlalchemy.engine.interfaces import IsolationLevel
+from sqlalchemy import URL, Connection, Engine, create_engine, event, exc, func, make_url, select
 from sqlalchemy.orm import Session, sessionmaker
 
 POOL_SIZE = 8
@@ -51,21 +52,38 @@ def get_conninfo(database_url: str) -> str:
     )
 
 
-def create_database_engine(
-    database_url: str, isolation_level: IsolationLevel = "READ COMMITTED"
-) -> Engine:
-    return create_engine(
+def create_database_engine(database_url: str) -> Engine:
+    engine = create_engine(
         parse_database_url(database_url),
         pool_size=POOL_SIZE,
         max_overflow=0,
         # Reuses the connection that has the statements prepared already.
         pool_use_lifo=True,
-        # Replaces the connections that a PostgreSQL restart closed.
-        pool_pre_ping=True,
+        json_deserializer=msgspec.json.decode,
         # Keeps athlete names and password hashes out of logged exceptions.
         hide_parameters=True,
-        isolation_level=isolation_level,
+        isolation_level="READ COMMITTED",
     )
+    event.listen(engine, "connect", set_float_precision)
+    event.listen(engine, "checkout", check_connection_open)
+    return engine
+
+
+def set_float_precision(connection: psycopg.Connection, *_pool_arguments: object) -> None:
+    """Some hosts set `extra_float_digits` to 0, which rounds the numbers in JSON to 15 digits."""
+    connection.execute("SET extra_float_digits = 1")
+    connection.commit()
+
+
+def check_connection_open(connection: psycopg.Connection, *_pool_arguments: object) -> None:
+    """Make the pool replace a connection that PostgreSQL closed, without a ping's round trip.
+
+    An idle connection's socket becomes readable when the server ends it or keepalives fail.
+    """
+    poller = poll()
+    poller.register(connection, POLLIN)
+    if poller.poll(0):
+        raise exc.DisconnectionError("PostgreSQL closed the idle connection")
 
 
 def execute_sql(

@@ -30,7 +30,7 @@ async def open_context(settings: Settings, mailer: Mailer | None) -> AsyncIterat
     context = AppContext(
         jwt_secret=settings.jwt_secret,
         engine=engine,
-        snapshot_engine=create_database_engine(settings.database_url, "REPEATABLE READ"),
+        autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
         session_factory=create_session_factory(engine),
         mailer=mailer or SmtpMailer(settings),
         change_listener=ChangeListener(settings.database_url),
@@ -39,7 +39,6 @@ async def open_context(settings: Settings, mailer: Mailer | None) -> AsyncIterat
         async with context.change_listener.run_in_background():
             yield context
     context.engine.dispose()
-    context.snapshot_engine.dispose()
 
 
 def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -> FastAPI:

@@ -8,7 +8,9 @@ from tests.support.factories import (
     build_upsert,
     create_samples,
 )
-from towline_server.sync import pages, service
+from towline_server import database
+from towline_server.auth import tokens
+from towline_server.sync import pages
 from towline_server.sync.schemas import PullResponse
 
 
@@ -45,6 +47,13 @@ def test_changes_of_all_entities_are_in_commit_order(coach):
         coach.push_items(item)
 
     assert coach.pull_changes() == items
+
+
+def test_number_keeps_all_17_significant_digits(coach):
+    rep = build_upsert("rep", peakSpeedMs=0.30000000000000004)
+    coach.push_items(rep)
+
+    assert coach.pull_changes() == [rep]
 
 
 def test_page_holds_about_512_kb(coach):
@@ -85,14 +94,27 @@ def test_page_is_read_from_one_snapshot(coach, monkeypatch):
     rep = build_upsert("rep")
     coach.push_items(rep)
 
-    def read_page_after_a_commit(*arguments):
+    def commit_after_first_statement(*arguments):
+        monkeypatch.undo()
+        cursor = database.execute_sql(*arguments)
         coach.push_items(build_edit(rep, 1, status="discarded"))
-        return pages.read_page(*arguments)
+        return cursor
 
-    monkeypatch.setattr(service, "read_page", read_page_after_a_commit)
+    for module in (tokens, pages):
+        monkeypatch.setattr(module, "execute_sql", commit_after_first_statement)
 
     page = coach.pull_page()
     assert (page["changes"], page["cursor"]) == ([rep], 1)
+    assert coach.get_cursor() == 2
+
+
+def test_pull_that_loses_its_connection_answers_503(coach, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setattr(pages, "SELECT_PAGE", "SELECT pg_terminate_backend(pg_backend_pid())")
+        response = coach.send_request("GET", "/sync/pull")
+
+    assert get_error(response) == (503, "database_unavailable")
+    assert coach.pull_changes() == []
 
 
 def test_cursor_beyond_the_last_revision_is_corrected(coach):

@@ -6,6 +6,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 import jwt
+from psycopg.rows import DictRow
 from pydantic import SecretStr
 from sqlalchemy import Connection
 
@@ -75,7 +76,12 @@ def load_coach(
 ) -> CoachState:
     """Return the coach that `claims` names, unless the token has been revoked."""
     sql = f"{SELECT_COACH} FOR UPDATE" if for_update else SELECT_COACH
-    row = execute_sql(connection, sql, {"coach_id": claims.coach_id}).fetchone()
-    if row is None or row["token_version"] != claims.token_version:
+    rows = execute_sql(connection, sql, {"coach_id": claims.coach_id}).fetchall()
+    return authenticate_coach(rows, claims)
+
+
+def authenticate_coach(rows: list[DictRow], claims: TokenClaims) -> CoachState:
+    """Check `claims` against the first of `rows`, which have the columns of `SELECT_COACH`."""
+    if not rows or rows[0]["token_version"] != claims.token_version:
         raise InvalidTokenError
-    return CoachState(**row)
+    return CoachState._make(rows[0][name] for name in CoachState._fields)

@@ -1,13 +1,13 @@
-"""The SQL of a pull: the next page of a coach's changes."""
+"""The SQL of a pull: one statement, so that the coach and all tables are read from one snapshot."""
 
-from typing import Any
+from typing import Any, NamedTuple
 
-from pydantic.alias_generators import to_camel
-from sqlalchemy import Column, Connection, DateTime, Table, Uuid
+from sqlalchemy import Connection
 
-from towline_server.auth.tokens import CoachState
+from towline_server.auth.tokens import SELECT_COACH, CoachState, TokenClaims, authenticate_coach
 from towline_server.database import execute_sql
-from towline_server.sync.tables import RECORD_TABLES, get_payload_columns
+from towline_server.sync.changes import Entity
+from towline_server.sync.tables import RECORD_TABLES, build_payload_json
 
 MAX_PAGE_BYTES = 512 * 1024
 # A range of revisions bounds the rows that a page reads under any query plan. A LIMIT does not.
@@ -15,79 +15,73 @@ MAX_PAGE_REVISIONS = 500
 # The JSON around a payload: entity, entityId and op.
 CHANGE_ENVELOPE_BYTES = 100
 
-MATCH_RANGE = "coach_id = %(coach_id)s AND revision > %(since)s AND revision <= %(until)s"
-
 Json = dict[str, Any]
 
 
-def build_bounds_query() -> str:
-    """Select the page's last revision for each entity. The entity of tombstones is null."""
-    selects = [
-        f"SELECT '{entity}', coach_id, revision, size_bytes FROM {table}"
-        for entity, table in RECORD_TABLES.items()
-    ]
-    selects.append(f"SELECT NULL, coach_id, revision, {CHANGE_ENVELOPE_BYTES} FROM tombstones")
-    # `total = size_bytes` admits a first record that exceeds a page by itself.
+class Page(NamedTuple):
+    coach: CoachState
+    changes: list[Json]
+    cursor: int
+
+
+def build_upserts_query(entity: Entity) -> str:
+    table = RECORD_TABLES[entity]
+    samples = "samples" if "samples" in table.c else "NULL::bytea"
     return f"""
-        SELECT entity, max(revision) AS last_revision
-        FROM (
-            SELECT *, sum(size_bytes) OVER (ORDER BY revision ROWS UNBOUNDED PRECEDING) AS total
-            FROM ({" UNION ALL ".join(selects)}) AS changes (entity, coach_id, revision, size_bytes)
-            WHERE {MATCH_RANGE}
-        ) AS totals
-        WHERE total <= {MAX_PAGE_BYTES} OR total = size_bytes
-        GROUP BY entity
+        SELECT coach_id, revision, size_bytes, '{entity}' AS entity, id,
+            {build_payload_json(table)} AS payload, {samples} AS samples
+        FROM {table}
     """
 
 
-def format_column(column: Column[Any]) -> str:
-    """Select `column` with the format and the name that it has in a payload."""
-    value = column.name
-    if isinstance(column.type, DateTime):
-        value = f"""to_char({value} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')"""
-    elif isinstance(column.type, Uuid):
-        value = f"{value}::text"
-    return f'{value} AS "{to_camel(column.name)}"'
-
-
-def build_payloads_query(table: Table) -> str:
-    columns = ", ".join(map(format_column, get_payload_columns(table)))
-    return f"SELECT revision, {columns} FROM {table} WHERE {MATCH_RANGE}"
-
-
-SELECT_BOUNDS = build_bounds_query()
-SELECT_PAYLOADS = {entity: build_payloads_query(table) for entity, table in RECORD_TABLES.items()}
 SELECT_DELETIONS = f"""
-    SELECT revision, entity, id AS "entityId", 'delete' AS op, NULL AS payload
-    FROM tombstones WHERE {MATCH_RANGE}
+    SELECT coach_id, revision, {CHANGE_ENVELOPE_BYTES}, entity, id, NULL::json, NULL::bytea
+    FROM tombstones
+"""
+SELECT_CHANGES = " UNION ALL ".join([*map(build_upserts_query, RECORD_TABLES), SELECT_DELETIONS])
+
+# Returns a row for each change, or one row with only the coach's columns if there is no change.
+# NOT MATERIALIZED lets `totals` read sizes without building payloads.
+SELECT_PAGE = f"""
+    WITH changes AS NOT MATERIALIZED (
+        SELECT * FROM ({SELECT_CHANGES}) AS all_changes
+        WHERE coach_id = %(coach_id)s AND revision > %(since)s AND revision <= %(until)s
+    ), totals AS (
+        SELECT revision, size_bytes,
+            sum(size_bytes) OVER (ORDER BY revision ROWS UNBOUNDED PRECEDING) AS total_bytes
+        FROM changes
+    ), first_excluded AS (
+        -- The second condition admits a first record that exceeds a page by itself.
+        SELECT revision FROM totals
+        WHERE total_bytes > {MAX_PAGE_BYTES} AND total_bytes > size_bytes
+        ORDER BY revision LIMIT 1
+    ), page AS (
+        SELECT revision AS change_revision, entity, id::text AS entity_id, payload, samples
+        FROM changes
+        WHERE revision <= coalesce((SELECT revision - 1 FROM first_excluded), %(until)s)
+    )
+    SELECT * FROM ({SELECT_COACH}) AS coach LEFT JOIN page ON true ORDER BY change_revision
 """
 
 
-def fetch_rows_by_revision(connection: Connection, sql: str, parameters: Json) -> dict[int, Json]:
-    return {row.pop("revision"): row for row in execute_sql(connection, sql, parameters).fetchall()}
+def convert_to_change(row: Json) -> Json:
+    payload = row["payload"]
+    if row["samples"] is not None:
+        payload["samples"] = row["samples"]
+    op = "delete" if payload is None else "upsert"
+    return {"entity": row["entity"], "entityId": row["entity_id"], "op": op, "payload": payload}
 
 
-def read_range(connection: Connection, revision_range: Json) -> dict[int, Json]:
-    """Return as many of the first changes in `revision_range` as fit in a page, by revision."""
-    changes: dict[int, Json] = {}
-    for bound in execute_sql(connection, SELECT_BOUNDS, revision_range):
-        entity, parameters = bound["entity"], {**revision_range, "until": bound["last_revision"]}
-        if entity is None:
-            changes |= fetch_rows_by_revision(connection, SELECT_DELETIONS, parameters)
-        else:
-            payloads = fetch_rows_by_revision(connection, SELECT_PAYLOADS[entity], parameters)
-            changes |= {
-                revision: {"entity": entity, "entityId": row["id"], "op": "upsert", "payload": row}
-                for revision, row in payloads.items()
-            }
-    return changes
-
-
-def read_page(connection: Connection, coach: CoachState, since: int) -> dict[int, Json]:
-    """Return the changes of the page after `since`, by revision."""
-    # A range is empty once all its records have been edited or deleted.
-    for start in range(since, coach.revision, MAX_PAGE_REVISIONS):
-        revision_range = {"coach_id": coach.id, "since": start, "until": start + MAX_PAGE_REVISIONS}
-        if changes := read_range(connection, revision_range):
-            return changes
-    return {}
+def read_page(connection: Connection, claims: TokenClaims, since: int) -> Page:
+    """Return as many of the first changes after `since` as fit in a page."""
+    while True:
+        until = since + MAX_PAGE_REVISIONS
+        parameters = {"coach_id": claims.coach_id, "since": since, "until": until}
+        rows = execute_sql(connection, SELECT_PAGE, parameters).fetchall()
+        coach = authenticate_coach(rows, claims)
+        if cursor := rows[-1]["change_revision"]:
+            return Page(coach, [convert_to_change(row) for row in rows], cursor)
+        if until >= coach.revision:
+            return Page(coach, [], coach.revision)
+        # All records of this range have been edited or deleted. No later write can enter it.
+        since = until

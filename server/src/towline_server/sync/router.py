@@ -42,7 +42,7 @@ def push_changes(body: PushRequest, claims: Claims, context: Context) -> Respons
 )
 def pull_changes(claims: Claims, context: Context, since: Cursor = 0) -> Response:
     """Return about 512 KB of the changes after `since`, oldest first."""
-    with context.snapshot_engine.begin() as connection:
+    with context.autocommit_engine.begin() as connection:
         page = pull_page(connection, claims, since)
     # Stored records were validated when they were pushed. msgspec writes their samples as base64
     # directly into the JSON, several times faster than Pydantic validates and serialises them.

@@ -28,7 +28,7 @@ def push_items(connection: Connection, claims: TokenClaims, request: PushRequest
         raise ApiError(ErrorCode.STALE_DATA_EPOCH, f"dataEpoch must be {coach.data_epoch}.")
 
     changes = [item for item in request.items if not isinstance(item, RejectedItem)]
-    outcomes = iter(apply_changes(RecordStore(connection, coach), changes))
+    outcomes = iter(apply_changes(RecordStore(connection, coach.id), changes))
 
     results = [
         PushResult(entity_id=item.entity_id, status=422, outcome="rejected", detail=item.detail)
@@ -42,27 +42,21 @@ def push_items(connection: Connection, claims: TokenClaims, request: PushRequest
 def apply_changes(store: RecordStore, changes: Sequence[Change]) -> list[AcceptedOutcome]:
     keys = {change.key for change in changes}
     athlete_keys = {key for change in changes if (key := get_athlete_key(change.payload))}
-    result = merge_changes(
-        changes,
-        stored=store.load_payloads_without_samples(keys),
-        tombstones=store.find_tombstones(keys | athlete_keys),
-    )
+    stored, tombstones = store.load_stored_state(keys, athlete_keys)
+    result = merge_changes(changes, stored, tombstones)
     store.upsert_records(result.new_payloads)
     store.renew_revisions(result.conflicting_keys)
     # Deletion runs last, so that its cascade spares a rep that this push moved to another athlete.
     store.delete_records(result.new_tombstones)
-    store.publish_revision()
     return result.outcomes
 
 
 def pull_page(connection: Connection, claims: TokenClaims, since: int) -> dict[str, object]:
-    """Return a `PullResponse` as JSON values. `connection` must read from one snapshot."""
-    coach = load_coach(connection, claims)
+    """Return a `PullResponse` as JSON values."""
+    coach, changes, cursor = read_page(connection, claims, since)
     check_no_purge_pending(coach)
-    changes_by_revision = read_page(connection, coach, since)
-    cursor = max(changes_by_revision, default=coach.revision)
     return {
-        "changes": [changes_by_revision[revision] for revision in sorted(changes_by_revision)],
+        "changes": changes,
         "cursor": cursor,
         "hasMore": cursor < coach.revision,
         "dataEpoch": coach.data_epoch,

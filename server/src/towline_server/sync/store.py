@@ -1,7 +1,7 @@
 """Storage for a push: a fixed number of statements per entity, whatever the number of items."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Mapping, Set
 from itertools import accumulate
 from uuid import UUID
 
@@ -11,7 +11,6 @@ from psycopg.rows import DictRow
 from pydantic import BaseModel
 from sqlalchemy import Connection
 
-from towline_server.auth.tokens import CoachState
 from towline_server.database import execute_sql
 from towline_server.sync import statements
 from towline_server.sync.changes import UPSERT_ADAPTER, Entity, RecordKey
@@ -35,61 +34,74 @@ def get_samples(payload: Payload) -> bytes:
     return payload.samples if isinstance(payload, RepPayload) else b""
 
 
-def convert_to_row(payload: Payload) -> dict[str, object]:
-    """Return the payload's fields without the samples, and its approximate size in a pull."""
+def encode_json(value: object) -> str:
+    return ROW_ENCODER.encode(value).decode()
+
+
+def convert_to_row(payload: Payload, samples_offset: int) -> dict[str, object]:
+    """Return the payload's fields, its approximate size in a pull and the slice of its samples."""
     row = {**vars(payload), "samples": None}
-    payload_bytes = len(ROW_ENCODER.encode(row)) + calculate_base64_length(
-        len(get_samples(payload))
+    samples_length = len(get_samples(payload))
+    payload_bytes = len(ROW_ENCODER.encode(row)) + calculate_base64_length(samples_length)
+    row.update(
+        size_bytes=CHANGE_ENVELOPE_BYTES + payload_bytes,
+        samples_offset=samples_offset,
+        samples_length=samples_length,
     )
-    return {**row, "size_bytes": CHANGE_ENVELOPE_BYTES + payload_bytes}
+    return row
+
+
+def parse_stored_payload(row: DictRow) -> Payload:
+    payload = {**row["payload"], "samples": b""}
+    return UPSERT_ADAPTER.validate_python(
+        {"entity": row["entity"], "entity_id": row["id"], "op": "upsert", "payload": payload}
+    ).payload
 
 
 class RecordStore:
     """Reads and writes the records of one coach, whose row the caller has locked."""
 
-    def __init__(self, connection: Connection, coach: CoachState) -> None:
+    def __init__(self, connection: Connection, coach_id: UUID) -> None:
         self._connection = connection
-        self._coach = coach
-        self._revision = coach.revision
+        self._coach_id = coach_id
 
-    def find_tombstones(self, keys: Iterable[RecordKey]) -> set[RecordKey]:
-        rows = self._execute_sql(statements.SELECT_TOMBSTONES, ids=[key.id for key in keys])
-        return {RecordKey(row["entity"], row["id"]) for row in rows}
-
-    def load_payloads_without_samples(self, keys: Iterable[RecordKey]) -> dict[RecordKey, Payload]:
+    def load_stored_state(
+        self, keys: Set[RecordKey], athlete_keys: Set[RecordKey]
+    ) -> tuple[dict[RecordKey, Payload], set[RecordKey]]:
+        """Return the payloads of `keys` without samples, and the tombstones of both sets."""
+        ids_by_entity = group_ids_by_entity(keys)
+        rows = self._execute_sql(
+            statements.build_stored_state_query(frozenset(ids_by_entity)),
+            tombstone_ids=encode_json([key.id for key in keys | athlete_keys]),
+            **{f"{entity}_ids": encode_json(ids) for entity, ids in ids_by_entity.items()},
+        )
         payloads: dict[RecordKey, Payload] = {}
-        for entity, ids in group_ids_by_entity(keys).items():
-            sql = statements.build_select_without_samples(RECORD_TABLES[entity])
-            for row in self._execute_sql(sql, ids=ids):
-                payload = {**row, "samples": b""}
-                upsert = UPSERT_ADAPTER.validate_python(
-                    {"entity": entity, "entity_id": row["id"], "op": "upsert", "payload": payload}
-                )
-                payloads[upsert.key] = upsert.payload
-        return payloads
+        tombstones: set[RecordKey] = set()
+        for row in rows:
+            key = RecordKey(row["entity"], row["id"])
+            if row["payload"] is None:
+                tombstones.add(key)
+            else:
+                payloads[key] = parse_stored_payload(row)
+        return payloads, tombstones
 
     def upsert_records(self, payloads: Mapping[RecordKey, Payload]) -> None:
-        for entity, ids in group_ids_by_entity(payloads).items():
-            batch = [payloads[RecordKey(entity, record_id)] for record_id in ids]
-            rows = [
-                {**convert_to_row(payload), "coach_id": self._coach.id, "revision": revision}
-                for revision, payload in enumerate(batch, start=self._revision + 1)
-            ]
+        for entity in group_ids_by_entity(payloads):
+            batch = [payload for key, payload in payloads.items() if key.entity == entity]
             samples = [get_samples(payload) for payload in batch]
+            samples_offsets = accumulate(map(len, samples), initial=0)
             self._execute_sql(
-                statements.build_upsert(RECORD_TABLES[entity]),
-                rows=ROW_ENCODER.encode(rows).decode(),
+                statements.build_upsert(RECORD_TABLES[entity], self._connection.dialect),
+                rows=encode_json(list(map(convert_to_row, batch, samples_offsets))),
+                row_count=len(batch),
                 samples=b"".join(samples),
-                starts=list(accumulate(map(len, samples), initial=1)),
-                lengths=list(map(len, samples)),
             )
-            self._revision += len(ids)
 
     def renew_revisions(self, keys: Iterable[RecordKey]) -> None:
         """Move records past every tablet's cursor, without changing their content."""
         for entity, ids in group_ids_by_entity(keys).items():
-            self._execute_sql(statements.build_revision_update(RECORD_TABLES[entity]), ids=ids)
-            self._revision += len(ids)
+            sql = statements.build_revision_update(RECORD_TABLES[entity])
+            self._execute_sql(sql, ids=ids, row_count=len(ids))
 
     def delete_records(self, keys: Iterable[RecordKey]) -> None:
         """Replace the records with tombstones, and then the children of the athletes among them."""
@@ -103,15 +115,8 @@ class RecordStore:
                 if child_ids := [row["id"] for row in self._execute_sql(sql, ids=athlete_ids)]:
                     self._insert_tombstones(entity, child_ids)
 
-    def publish_revision(self) -> None:
-        """Save the coach's revision and notify their tablets, if anything was written."""
-        if self._revision != self._coach.revision:
-            self._execute_sql(statements.PUBLISH_REVISION)
-
     def _insert_tombstones(self, entity: Entity, ids: list[UUID]) -> None:
-        self._execute_sql(statements.INSERT_TOMBSTONES, entity=entity, ids=ids)
-        self._revision += len(ids)
+        self._execute_sql(statements.INSERT_TOMBSTONES, entity=entity, ids=ids, row_count=len(ids))
 
     def _execute_sql(self, sql: str, **parameters: object) -> Cursor[DictRow]:
-        parameters.update(coach_id=self._coach.id, revision=self._revision)
-        return execute_sql(self._connection, sql, parameters)
+        return execute_sql(self._connection, sql, {**parameters, "coach_id": self._coach_id})

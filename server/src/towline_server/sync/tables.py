@@ -2,7 +2,8 @@
 
 from typing import Any
 
-from sqlalchemy import Column, Table
+from pydantic.alias_generators import to_camel
+from sqlalchemy import Column, DateTime, Table
 
 from towline_server.models import Base
 from towline_server.sync.changes import Entity
@@ -28,3 +29,21 @@ def get_payload_columns(table: Table) -> list[Column[Any]]:
     return [
         column for column in table.c if column.name not in {"coach_id", "revision", "size_bytes"}
     ]
+
+
+def get_json_columns(table: Table) -> list[Column[Any]]:
+    """Return the payload columns that statements transfer as JSON. `samples` stays binary."""
+    return [column for column in get_payload_columns(table) if column.name != "samples"]
+
+
+def format_column(column: Column[Any]) -> str:
+    """Return the key and the value that `column` has in a payload, as two SQL arguments."""
+    value = column.name
+    if isinstance(column.type, DateTime):
+        value = f"""to_char({value} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')"""
+    return f"'{to_camel(column.name)}', {value}"
+
+
+def build_payload_json(table: Table) -> str:
+    """Return the SQL expression for a row's payload, without `samples`."""
+    return f"json_build_object({', '.join(map(format_column, get_json_columns(table)))})"
