@@ -1,5 +1,5 @@
 import { xor } from 'es-toolkit';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
@@ -9,17 +9,21 @@ import { MACHINE_TYPE_LABELS } from '@/domain/labels';
 import { formatMachineName, type MachineSummary } from '@/domain/machines/machine';
 import { joinDetails } from '@/domain/text';
 import { LowBatteryBanner } from '@/screens/machines/LowBatteryBanner';
-import { MachineSheet } from '@/screens/machines/MachineSheet';
 
 interface MachinesCardProps {
   /** The connected machines. */
   machines: MachineSummary[];
   excludedIds: string[];
   onChange: (excludedIds: string[]) => void;
+  onConnect: () => void;
 }
 
-export function MachinesCard({ machines, excludedIds, onChange }: MachinesCardProps): ReactNode {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+export function MachinesCard({
+  machines,
+  excludedIds,
+  onChange,
+  onConnect,
+}: MachinesCardProps): ReactNode {
   const hasMachines = machines.length > 0;
   return (
     <Card title="Machines" subtitle="Each machine takes its own share of the athletes.">
@@ -47,9 +51,8 @@ export function MachinesCard({ machines, excludedIds, onChange }: MachinesCardPr
         label={hasMachines ? 'Connect another machine' : 'Connect a machine'}
         icon="bluetooth"
         variant="secondary"
-        onPress={() => setIsSheetOpen(true)}
+        onPress={onConnect}
       />
-      {isSheetOpen && <MachineSheet onClose={() => setIsSheetOpen(false)} />}
     </Card>
   );
 }

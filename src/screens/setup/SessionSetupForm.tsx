@@ -15,6 +15,7 @@ import {
 } from '@/domain/training/squadSelection';
 import { useObservable } from '@/hooks/useObservable';
 import { AthleteFormSheet } from '@/screens/athletes/AthleteFormSheet';
+import { MachineSheet } from '@/screens/machines/MachineSheet';
 import type { StackParamList } from '@/screens/routes';
 import { ExercisesCard } from './ExercisesCard';
 import { MachinesCard } from './MachinesCard';
@@ -41,8 +42,9 @@ export function SessionSetupForm({ options, preselection }: SessionSetupFormProp
   );
   // Stored as exclusions, so that a machine is selected as soon as it connects.
   const [excludedMachineIds, setExcludedMachineIds] = useState<string[]>([]);
-  // The form is here, not in the squad's card, because a rotation remounts that card.
-  const [isCreatingAthlete, setIsCreatingAthlete] = useState(false);
+  // The sheets are here, not in the cards that open them, because a rotation remounts those cards.
+  const [openSheet, setOpenSheet] = useState<'athlete' | 'machines' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   const connectedMachines = machines.filter(({ status }) => status === 'connected');
   const squadIds = new Set(squad.athleteIds);
@@ -61,7 +63,7 @@ export function SessionSetupForm({ options, preselection }: SessionSetupFormProp
       options={options}
       squad={{ ...squad, athleteIds }}
       onChange={setSquad}
-      onCreateAthlete={() => setIsCreatingAthlete(true)}
+      onCreateAthlete={() => setOpenSheet('athlete')}
     />
   );
   const machinesCard = (
@@ -69,6 +71,7 @@ export function SessionSetupForm({ options, preselection }: SessionSetupFormProp
       machines={connectedMachines}
       excludedIds={excludedMachineIds}
       onChange={setExcludedMachineIds}
+      onConnect={() => setOpenSheet('machines')}
     />
   );
 
@@ -98,10 +101,11 @@ export function SessionSetupForm({ options, preselection }: SessionSetupFormProp
           </Column>
         )}
       </Row>
-      {isCreatingAthlete && (
+      {openSheet === 'machines' && <MachineSheet onClose={closeSheet} />}
+      {openSheet === 'athlete' && (
         <AthleteFormSheet
           onCreated={({ id }) => setSquad({ ...squad, athleteIds: [...athleteIds, id] })}
-          onClose={() => setIsCreatingAthlete(false)}
+          onClose={closeSheet}
         />
       )}
     </Screen>

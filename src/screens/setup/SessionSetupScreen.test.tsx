@@ -106,3 +106,13 @@ test('asks before it ends a running session', async () => {
   await pressButton('Start');
   expect(screen.getByText('End your other session?')).toBeVisible();
 });
+
+it('keeps the machine sheet open when the tablet rotates', async () => {
+  await prepareClub(await renderApp());
+  await pressButton('Start session');
+  await pressButton('Connect another machine');
+
+  await applyChange(() => setWindowSize('portrait-tablet'));
+
+  expect(screen.getByRole('button', { name: 'Connect Lane 2' })).toBeOnTheScreen();
+});
