@@ -10,7 +10,7 @@ import { type AthleteSummary, useAthleteSummaries } from './useAthleteSummaries'
 const COLUMN_COUNTS = { strip: 1, stacked: 5, sidebar: 2 };
 const VISIBLE_ROW_COUNT = 5;
 /** About one row beyond the visible ones: a card is expensive to draw. */
-const DRAW_DISTANCE = 80;
+const GRID_DRAW_DISTANCE = 80;
 /** A card that is cut by no more than its margin counts as visible. */
 const VISIBILITY_TOLERANCE = SPACING.sm;
 
@@ -63,7 +63,8 @@ export function AthleteGrid({ variant, onSelectAthlete }: AthleteGridProps): Rea
             <AthleteCard {...item} isSmall={isStrip} onSelect={onSelectAthlete} />
           )}
           overrideProps={{ initialDrawBatchSize: VISIBLE_ROW_COUNT }}
-          drawDistance={DRAW_DISTANCE}
+          // The strip's cards differ in width, so scrolling to one needs its neighbours measured.
+          drawDistance={isStrip ? undefined : GRID_DRAW_DISTANCE}
           onLoad={scrollToActiveCard}
           showsHorizontalScrollIndicator={false}
           showsVerticalScrollIndicator={false}
