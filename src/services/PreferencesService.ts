@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { METRIC_PREFERENCES } from '@/domain/units';
 import type { KeyValueStore } from '@/interfaces/KeyValueStore';
 import type { Observable } from '@/interfaces/Observable';
 import { Store } from './Store';
@@ -6,9 +7,9 @@ import { Store } from './Store';
 const STORAGE_KEY = 'preferences';
 
 const preferencesSchema = z.object({
-  massUnit: z.enum(['kg', 'lb']).catch('kg'),
-  speedUnit: z.enum(['m/s', 'km/h', 'mph']).catch('m/s'),
-  distanceUnit: z.enum(['m', 'yd']).catch('m'),
+  massUnit: z.enum(['kg', 'lb']).catch(METRIC_PREFERENCES.massUnit),
+  speedUnit: z.enum(['m/s', 'km/h', 'mph']).catch(METRIC_PREFERENCES.speedUnit),
+  distanceUnit: z.enum(['m', 'yd']).catch(METRIC_PREFERENCES.distanceUnit),
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   speaksResults: z.boolean().catch(false),
 });

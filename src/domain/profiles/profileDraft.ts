@@ -1,5 +1,6 @@
 import type { Athlete, ProfileFit, ProfilePoint, Rep } from '@/domain/entities';
 import { countDistinctLoads, fitProfile, MIN_DISTINCT_LOAD_COUNT } from '@/domain/profile';
+import { listValidReps } from '@/domain/results/sessionResults';
 import { formatCount } from '@/domain/text';
 import { MAX_PROFILE_RUN_COUNT } from './profileLoads';
 
@@ -38,7 +39,7 @@ export function createProfileDraft(
   sessionReps: Rep[],
   choices: RunChoices,
 ): ProfileDraft {
-  const reps = sessionReps.filter((rep) => rep.athleteId === athlete.id && rep.status === 'valid');
+  const reps = listValidReps(sessionReps).filter((rep) => rep.athleteId === athlete.id);
   const latestIdsByLoad = new Map(reps.map(({ loadKg, id }) => [loadKg, id]));
   const runs = reps.map(({ id, loadKg, peakSpeedMs }) => ({
     repId: id,

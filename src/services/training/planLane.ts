@@ -4,6 +4,7 @@ import type { MachineLimits, MachineSummary } from '@/domain/machines/machine';
 import { getLoadRange, intersectLimits } from '@/domain/machines/machineLimits';
 import { findMachineProblem } from '@/domain/machines/machineSelection';
 import { suggestNextLoad } from '@/domain/profiles/profileLoads';
+import { listValidReps } from '@/domain/results/sessionResults';
 import type { ArmProblem } from '@/domain/training/armProblem';
 import { findTarget } from '@/domain/training/findTarget';
 import { alignLoadRange } from '@/domain/training/load';
@@ -46,8 +47,8 @@ function suggestProfileLoad(
   limits: MachineLimits | null,
 ): number | undefined {
   if (data.session.kind !== 'profile') return undefined;
-  const completedLoadsKg = data.reps
-    .filter(({ athleteId, status }) => athleteId === athlete.id && status === 'valid')
+  const completedLoadsKg = listValidReps(data.reps)
+    .filter(({ athleteId }) => athleteId === athlete.id)
     .map(({ loadKg }) => loadKg);
   const loadKg = suggestNextLoad({
     bodyMassKg: athlete.bodyMassKg,
